@@ -1,0 +1,16 @@
+import { fileURLToPath } from 'node:url';
+
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: {
+    alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) },
+  },
+  test: {
+    include: ['{apps,packages,dev,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/native/**'],
+    setupFiles: ['test/support/seed-property-tests.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
