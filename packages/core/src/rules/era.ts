@@ -1,0 +1,22 @@
+import { getCoverYear } from './cover-date';
+
+export const ERAS = ['golden', 'silver', 'bronze', 'copper', 'modern'] as const;
+
+export type Era = (typeof ERAS)[number];
+
+export const ERA_NAMES: Record<Era, string> = {
+  golden: 'Golden',
+  silver: 'Silver',
+  bronze: 'Bronze',
+  copper: 'Copper',
+  modern: 'Modern',
+};
+
+export function getEra(coverDate: string): Era {
+  const year = getCoverYear(coverDate);
+  if (year <= 1955) return 'golden';
+  if (year <= 1969) return 'silver';
+  if (year <= 1983) return 'bronze';
+  if (year <= 1991) return 'copper';
+  return 'modern';
+}
