@@ -21,3 +21,6 @@ export * from './schemas/settings';
 export * from './services/backend';
 export * from './services/billing';
 export * from './services/user-facing-error';
+export * from './valuation/round-figure';
+export * from './valuation/value-curve';
+export * from './valuation/value-thresholds';
