@@ -50,3 +50,13 @@ export function formatMoney(amount: number, currency: string): string {
   const roundedAmount = roundAmount(amount, currency);
   return getFormatter(currency, Number.isInteger(roundedAmount) ? 0 : 2).format(roundedAmount);
 }
+
+/** Formats `amount` for a narrow chart label: "$330", "$4.2K", "$1.5M". A long symbol is omitted. */
+export function formatCompactMoney(amount: number, currency: string): string {
+  const symbol = formatMoney(0, currency).replace('0', '');
+  const prefix = symbol.length === 1 ? symbol : '';
+  const roundedAmount = Number(amount.toPrecision(3));
+  if (roundedAmount >= 1e6) return `${prefix}${roundedAmount / 1e6}M`;
+  if (roundedAmount >= 1e3) return `${prefix}${roundedAmount / 1e3}K`;
+  return prefix + amount.toFixed(amount < 10 && !Number.isInteger(amount) ? 2 : 0);
+}

@@ -9,8 +9,13 @@ export const MAX_ISSUE_NUMBER_LENGTH = 20;
 export const MAX_NOTE_LENGTH = 1500;
 export const MAX_LIST_LENGTH = 30;
 
-export const idSchema = z.guid();
-export const timestampSchema = z.iso.datetime({ offset: true });
+export const idSchema = z.guid().toLowerCase();
+
+/** Normalized to UTC, so that timestamps sort as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((timestamp) => new Date(timestamp).toISOString());
+
 export const nameSchema = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 export const optionalNameSchema = z.string().max(MAX_NAME_LENGTH).nullable();
 export const noteSchema = z.string().max(MAX_NOTE_LENGTH);
