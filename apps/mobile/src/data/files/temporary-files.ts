@@ -1,0 +1,25 @@
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import { OUTPUT_DIRECTORY } from './file-types';
+
+/** The app's output directory, and the cache directories in which Expo modules write photos. */
+const TEMPORARY_DIRECTORIES = [OUTPUT_DIRECTORY, 'Camera', 'ImagePicker', 'ImageManipulator'];
+
+/** On iOS, expo-image-picker can write "<UUID>.<extension>" to the root of the cache directory. */
+const PICKER_FILE_PATTERN = /^[\dA-F-]{36}\.\w+$/i;
+
+/** Deletes a file that the camera, the picker or the image manipulator produced. */
+export function deleteTemporaryFile(uri: string): void {
+  const file = new File(uri);
+  // A URI outside the cache directory is the user's original in the gallery.
+  if (file.uri.startsWith(Paths.cache.uri) && file.exists) file.delete();
+}
+
+export async function clearTemporaryFiles(): Promise<void> {
+  Paths.cache
+    .list()
+    .filter(({ name }) => TEMPORARY_DIRECTORIES.includes(name) || PICKER_FILE_PATTERN.test(name))
+    .forEach((entry) => entry.delete());
+  await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+}
