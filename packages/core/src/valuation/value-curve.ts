@@ -9,23 +9,27 @@ export interface ValuationContext {
   currency: string;
 }
 
-/** The grade above which value rises at the `upper` rate. */
-export const CURVE_BREAKPOINT_GRADE = 9;
+const BREAKPOINT_GRADE = 8.5;
 
-/** Value multipliers per grade point. docs/accuracy.md says which are fitted and which guessed. */
+/** Value multipliers per grade point on each side of the breakpoint, fitted on Silver Age sales. */
 const GROWTH_RATES = {
-  vintageRaw: { lower: 1.27, upper: 3 },
-  vintageSlabbed: { lower: 1.36, upper: 3 },
-  later: { lower: 1.15, upper: 2 },
+  raw: { lower: 1.25, upper: 1.46 },
+  slabbed: { lower: 1.28, upper: 2.79 },
 };
 
-const LAST_VINTAGE_YEAR = 1969;
+/** Replaces the `lower` rate after the Silver Age. It is an estimate; see docs/accuracy.md. */
+const LATER_ERA_LOWER_RATE = 1.15;
+const LAST_SILVER_AGE_YEAR = 1969;
 
+function getGrowthRate(grade: number, { coverYear, isSlabbed }: ValuationContext): number {
+  const rates = isSlabbed ? GROWTH_RATES.slabbed : GROWTH_RATES.raw;
+  if (grade > BREAKPOINT_GRADE) return rates.upper;
+  return coverYear > LAST_SILVER_AGE_YEAR ? LATER_ERA_LOWER_RATE : rates.lower;
+}
+
+/** Returns the value at `grade` as a multiple of the value at the breakpoint. */
 function getRelativeValue(grade: number, context: ValuationContext): number {
-  const vintageRates = context.isSlabbed ? GROWTH_RATES.vintageSlabbed : GROWTH_RATES.vintageRaw;
-  const rates = context.coverYear <= LAST_VINTAGE_YEAR ? vintageRates : GROWTH_RATES.later;
-  const rate = grade <= CURVE_BREAKPOINT_GRADE ? rates.lower : rates.upper;
-  return rate ** (grade - CURVE_BREAKPOINT_GRADE);
+  return getGrowthRate(grade, context) ** (grade - BREAKPOINT_GRADE);
 }
 
 /**
