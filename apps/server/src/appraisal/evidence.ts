@@ -1,8 +1,9 @@
 import { type Correction, getCoverYear } from '@spinetick/core';
 
 import { type CoverPrice, parseCoverPrices } from './cover/cover-price';
+import { toAddOnIssue } from './cover/issue-numbers';
 import { findPublisher, isComicPrefix, type Publisher } from './cover/publishers';
-import { parseUpc, type Upc } from './cover/upc';
+import { type IssueAddOn, parseUpc, type Upc } from './cover/upc';
 import type { CoverReading } from './reading';
 
 /** The input of every rule. */
@@ -51,4 +52,10 @@ export function collectEvidence(
 /** True when the decoder read a barcode or the model saw one. */
 export function hasBarcode({ reading, upc }: Evidence): boolean {
   return upc !== null || ['barcode', 'struck_barcode'].includes(reading.printed.barcodeBox);
+}
+
+/** Returns the add-on if its issue digits match, which shows that it uses the standard layout. */
+export function getTrustedAddOn({ reading, upc }: Evidence): IssueAddOn | null {
+  const addOn = upc?.issueAddOn;
+  return addOn && addOn.issue === toAddOnIssue(reading.issueNumber) ? addOn : null;
 }

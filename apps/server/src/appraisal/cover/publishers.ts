@@ -14,7 +14,7 @@ const PUBLISHERS: Publisher[] = [
   {
     name: 'Marvel',
     prefixes: ['759606', '009281', '024885'],
-    imprints: ['Epic', 'Icon', 'MAX', 'Star'],
+    imprints: ['Epic', 'Icon', 'MAX'],
     hasReliableAddOn: true,
   },
   {
@@ -48,10 +48,10 @@ const SHARED_PREFIXES = ['070989', '070992', '071486', '074470', '725274'];
 export function findPublisher(name: string): Publisher | null {
   const words = name.split(/[\s/(),-]+/);
   const leadingKeys = words.map((_, index) => getPublisherKey(words.slice(0, index + 1).join(' ')));
-  const publisher = PUBLISHERS.find(
-    (candidate) =>
-      leadingKeys.includes(getPublisherKey(candidate.name)) ||
-      candidate.imprints.map(getPublisherKey).includes(getPublisherKey(name)),
+  const publisher = PUBLISHERS.find((candidate) =>
+    [candidate.name, ...candidate.imprints].some((alias) =>
+      leadingKeys.includes(getPublisherKey(alias)),
+    ),
   );
   return publisher ?? null;
 }

@@ -1,8 +1,6 @@
 import { failValueCheck, passCheck } from '../check-result';
-import { toAddOnIssue } from '../cover/issue-numbers';
-import type { IssueAddOn } from '../cover/upc';
-import { namesLaterPrinting } from '../cover/wording';
-import type { Evidence } from '../evidence';
+import { LATER_PRINTING_WORDING, namesLaterPrinting } from '../cover/wording';
+import { type Evidence, getTrustedAddOn } from '../evidence';
 import type { CoverReading } from '../reading';
 import type { FeatureResult } from './feature-result';
 
@@ -11,13 +9,7 @@ const PRINTING_NAMES: Partial<Record<number, string>> = {
   2: 'Second', 3: 'Third', 4: 'Fourth', 5: 'Fifth', 6: 'Sixth', 7: 'Seventh', 8: 'Eighth', 9: 'Ninth',
 };
 
-const VARIANT_WORDING = /variant|print|exclusive|incentive/i;
-
-/** Returns the add-on if its issue digits match, which shows that it uses the standard layout. */
-export function getTrustedAddOn({ reading, upc }: Evidence): IssueAddOn | null {
-  const addOn = upc?.issueAddOn;
-  return addOn && addOn.issue === toAddOnIssue(reading.issueNumber) ? addOn : null;
-}
+const VARIANT_COVER_WORDING = /variant|exclusive|incentive/i;
 
 function reportLaterPrinting(printingName: string, reading: CoverReading): FeatureResult {
   const text = `Barcode marks a ${printingName.toLowerCase()} printing`;
@@ -65,8 +57,9 @@ export function checkPrintVariant(evidence: Evidence): FeatureResult {
   }
 
   // Printed wording outranks the digits: some variants share the main cover's barcode.
-  const isPrinted = VARIANT_WORDING.test(reading.printed.editionWording ?? '');
+  const wording = reading.printed.editionWording ?? '';
+  const isPrinted = VARIANT_COVER_WORDING.test(wording) || LATER_PRINTING_WORDING.test(wording);
   if (isPrinted || !publisher?.hasReliableAddOn) return unchanged;
-  if (isClaimed) return rejectClaim();
+  if (isClaimed || VARIANT_COVER_WORDING.test(reading.variant ?? '')) return rejectClaim();
   return { features: [], check: passCheck('Barcode marks a first printing with the main cover') };
 }

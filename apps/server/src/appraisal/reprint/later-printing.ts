@@ -1,6 +1,5 @@
 import { getEditionText, namesLaterPrinting } from '../cover/wording';
-import type { Evidence } from '../evidence';
-import { getTrustedAddOn } from '../features/check-print-variant';
+import { type Evidence, getTrustedAddOn } from '../evidence';
 import { findReprintLine } from './reprint-lines';
 
 /** From this year on, high grades are ordinary and publishers label their later printings. */

@@ -1,6 +1,7 @@
 import { isKeyFeature } from '@spinetick/core';
 
 import { formatCoverPrice, getUsPrice } from '../cover/cover-price';
+import { type DateRange, isWithinRange } from '../cover/date-range';
 import { toAddOnIssue } from '../cover/issue-numbers';
 import { getFirstPossibleYear } from '../cover/price-years';
 import { FIRST_BARCODE_YEAR } from '../cover/upc';
@@ -13,6 +14,7 @@ const FIRST_ISSUE_ADD_ON_YEAR = 1990;
 const MAX_LARGE_FORMAT_PRICE = 2.5;
 const FACSIMILE_ADD_ON = '00111';
 const FACSIMILE_PUBLISHERS = ['Marvel', 'DC'];
+const ORIGINAL_DOLLAR_COMICS_DATES: DateRange = ['1977-01', '1983-12'];
 const REPRINT_WORDING = /\breprint/i;
 const NEGATED_REPRINT_WORDING = /\b(no|not an?|never)( before)? reprint/i;
 
@@ -43,10 +45,22 @@ function findAddOnSign({ reading, publisher, upc }: Evidence): string | null {
   return `The barcode says #1 on a cover of #${issue}, as facsimile editions do`;
 }
 
+/** DC's "Dollar Comics" banner first ran on new comics, which have a two-digit add-on. */
+function isOriginalDollarComic(reprintLine: string, { reading, upc }: Evidence): boolean {
+  const hasPeriodBarcode = upc !== null && upc.monthAddOn !== null;
+  return (
+    reprintLine === 'Dollar Comics' &&
+    hasPeriodBarcode &&
+    isWithinRange(reading.coverDate, ORIGINAL_DOLLAR_COMICS_DATES)
+  );
+}
+
 function findWordingSign(evidence: Evidence): string | null {
   const wording = evidence.reading.printed.editionWording ?? '';
   const reprintLine = findReprintLine(wording);
-  if (reprintLine) return `The cover says “${reprintLine}”, which marks a reprint`;
+  if (reprintLine && !isOriginalDollarComic(reprintLine, evidence)) {
+    return `The cover says “${reprintLine}”, which marks a reprint`;
+  }
   const saysReprint = REPRINT_WORDING.test(wording) && !NEGATED_REPRINT_WORDING.test(wording);
   return saysReprint && !isLaterPrinting(evidence) ? 'The cover says that it is a reprint' : null;
 }

@@ -18,7 +18,7 @@ const MIDPOINT_WEIGHT = 2;
 function listNearbyFigures(amount: number): number[] {
   const step = getFigureStep(amount);
   return [-2, -1, 0, 1, 2]
-    .map((offset) => roundFigure(amount + offset * step))
+    .map((offset) => roundFigure(roundFigure(amount) + offset * step))
     .filter((figure) => figure > 0 && figure <= MAX_AMOUNT);
 }
 
@@ -29,15 +29,19 @@ function listNearbyFigures(amount: number): number[] {
 export function widenRange(range: ValueRange, { isSlabbed }: { isSlabbed: boolean }): ValueRange {
   const spread = isSlabbed ? SALE_SPREADS.slabbed : SALE_SPREADS.raw;
   const midpoint = getMidpoint(range);
-  const exactLow = (2 * midpoint) / (1 + spread);
+  const exactHigh = (2 * midpoint * spread) / (1 + spread);
 
   const getShift = (candidate: ValueRange): number =>
     Math.abs(getMidpoint(candidate) / midpoint - 1);
   const getCost = (candidate: ValueRange): number =>
     MIDPOINT_WEIGHT * getShift(candidate) + (1 - candidate.high / candidate.low / spread);
 
-  const [best] = listNearbyFigures(exactLow)
-    .flatMap((low) => listNearbyFigures(exactLow * spread).map((high) => ({ low, high })))
+  const [best] = listNearbyFigures(exactHigh)
+    .flatMap((high) => {
+      // The first amount keeps the spread exact, and the second the midpoint.
+      const lows = [high / spread, 2 * midpoint - high].flatMap(listNearbyFigures);
+      return lows.map((low) => ({ low, high }));
+    })
     .filter(({ low, high }) => low <= range.low && high >= range.high && high <= low * spread)
     .filter((candidate) => getShift(candidate) < MAX_MIDPOINT_SHIFT)
     .sort((left, right) => getCost(left) - getCost(right));
