@@ -42,37 +42,31 @@ export function getLikelyCorners({ width, height }: GreyImage): Corner[] {
   return width > height ? ['bottom_right', 'top_left'] : ['bottom_left'];
 }
 
-/** Returns `corner` of `image`, sharpened and enlarged. */
-export async function renderCorner(
-  image: GreyImage,
-  corner: Corner,
-  { scale, sharpening }: Enhancement,
-): Promise<GreyImage> {
+export function extractCorner(image: GreyImage, corner: Corner): Promise<GreyImage> {
   const { shortEdge, longEdge } = CORNER_FRACTION;
   const isLandscape = image.width > image.height;
   const width = Math.ceil(image.width * (isLandscape ? longEdge : shortEdge));
   const height = Math.ceil(image.height * (isLandscape ? shortEdge : longEdge));
   const left = corner.endsWith('left') ? 0 : image.width - width;
   const top = corner.startsWith('top') ? 0 : image.height - height;
+  return toGreyImage(toPipeline(image).extract({ left, top, width, height }));
+}
 
-  // sharp resizes before it convolves, so sharpening at the original size takes its own pipeline.
+export async function enhanceImage(
+  image: GreyImage,
+  { scale, sharpening }: Enhancement,
+): Promise<GreyImage> {
+  // prettier-ignore
   const kernel = [
-    0,
-    -sharpening,
-    0,
-    -sharpening,
-    1 + 4 * sharpening,
-    -sharpening,
-    0,
-    -sharpening,
-    0,
+    0, -sharpening, 0,
+    -sharpening, 1 + 4 * sharpening, -sharpening,
+    0, -sharpening, 0,
   ];
+  // sharp resizes before it convolves, so sharpening at the original size takes its own pipeline.
   const sharpened = await toGreyImage(
-    toPipeline(image)
-      .extract({ left, top, width, height })
-      .convolve({ width: 3, height: 3, kernel, scale: 1 }),
+    toPipeline(image).convolve({ width: 3, height: 3, kernel, scale: 1 }),
   );
-  return toGreyImage(toPipeline(sharpened).resize(Math.round(width * scale)));
+  return toGreyImage(toPipeline(sharpened).resize(Math.round(image.width * scale)));
 }
 
 /** PGM is a header followed by raw pixels, and so the cheapest format that the decoder accepts. */

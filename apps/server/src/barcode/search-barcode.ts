@@ -2,14 +2,18 @@ import {
   type Corner,
   CORNERS,
   decodeGreyImage,
+  enhanceImage,
   type Enhancement,
+  extractCorner,
   getLikelyCorners,
   type GreyImage,
-  renderCorner,
 } from './grey-image';
 import { type DecodedSymbol, selectBarcode, UPC_LENGTH } from './select-barcode';
 
-/** Applied to every corner. A bar is only one or two pixels wide in a photo of a whole cover. */
+/** Gives a second vote to a barcode that no single corner contains. */
+const WHOLE_IMAGE_ENHANCEMENT: Enhancement = { scale: 1.5, sharpening: 0.2 };
+
+/** Locates the barcode. A bar is only one or two pixels wide in a photo of a whole cover. */
 const COARSE_ENHANCEMENT: Enhancement = { scale: 2, sharpening: 0.2 };
 
 /** Applied in order to the corners that may hold the barcode, until the vote yields an add-on. */
@@ -26,23 +30,47 @@ export async function searchBarcode(
   decode: (image: GreyImage) => Promise<DecodedSymbol[]>,
 ): Promise<string | null> {
   const image = await decodeGreyImage(jpeg);
-  const passes = [await decode(image)];
+  const passes: DecodedSymbol[][] = [];
 
-  const matchedCorners: Corner[] = [];
-  for (const corner of CORNERS) {
-    const symbols = await decode(await renderCorner(image, corner, COARSE_ENHANCEMENT));
+  /** Adds a pass to the vote, and resolves with whether it found any symbol. */
+  async function runPass(passImage: GreyImage): Promise<boolean> {
+    const symbols = await decode(passImage);
     passes.push(symbols);
-    if (symbols.length > 0) matchedCorners.push(corner);
+    return symbols.length > 0;
   }
 
-  const corners = matchedCorners.length > 0 ? matchedCorners : getLikelyCorners(image);
-  for (const enhancement of FINE_ENHANCEMENTS) {
+  /** Runs a pass on each of `corners`, and resolves with those that held a symbol. */
+  async function scanCorners(corners: Corner[], enhancement: Enhancement): Promise<Corner[]> {
+    const matchedCorners: Corner[] = [];
     for (const corner of corners) {
-      passes.push(await decode(await renderCorner(image, corner, enhancement)));
+      const cornerImage = await enhanceImage(await extractCorner(image, corner), enhancement);
+      if (await runPass(cornerImage)) matchedCorners.push(corner);
     }
-    const hasNoSymbol = passes.every((symbols) => symbols.length === 0);
-    const hasAddOn = (selectBarcode(passes)?.length ?? 0) > UPC_LENGTH;
-    if (hasNoSymbol || hasAddOn) break;
+    return matchedCorners;
+  }
+
+  async function locateBarcode(): Promise<Corner[]> {
+    const likelyCorners = getLikelyCorners(image);
+    const otherCorners = CORNERS.filter((corner) => !likelyCorners.includes(corner));
+    for (const corners of [likelyCorners, otherCorners]) {
+      const matchedCorners = await scanCorners(corners, COARSE_ENHANCEMENT);
+      if (matchedCorners.length > 0) return matchedCorners;
+    }
+    return likelyCorners;
+  }
+
+  function hasAddOn(): boolean {
+    return (selectBarcode(passes)?.length ?? 0) > UPC_LENGTH;
+  }
+
+  const isFoundInWholeImage = await runPass(image);
+  const corners = await locateBarcode();
+  for (const enhancement of FINE_ENHANCEMENTS) {
+    await scanCorners(corners, enhancement);
+    if (hasAddOn() || passes.flat().length === 0) break;
+  }
+  if (isFoundInWholeImage && !hasAddOn()) {
+    await runPass(await enhanceImage(image, WHOLE_IMAGE_ENHANCEMENT));
   }
   return selectBarcode(passes);
 }
