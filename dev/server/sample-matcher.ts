@@ -13,16 +13,16 @@ import {
 } from './image-signature';
 
 const CENTER = THUMBNAIL_SIZE / 2;
-const COARSE_GRID_SIZE = 5;
-const FINE_GRID_SIZE = 16;
+const GRID_SIZES = { coarse: 5, fine: 16 };
 const SEARCH_STEP = 16;
 const MIN_REGION_SIZE = 64;
-const REFINED_CANDIDATE_COUNT = 12;
-const MIN_CORRELATION = 0.93;
+const REFINED_CANDIDATE_COUNT = 6;
+/** A sample skewed by 3° scores 0.87 or more; unrelated covers were measured at 0.77 or less. */
+const MIN_CORRELATION = 0.85;
 const REGION_EDGES = ['left', 'top', 'right', 'bottom'] as const;
 
-/** A template is the central 75% of a sample, which a photo still contains after cropping. */
-const TEMPLATE_INSET = THUMBNAIL_SIZE / 8;
+/** A template is the central 70% of a sample, which a photo still contains after cropping. */
+const TEMPLATE_INSET = THUMBNAIL_SIZE * 0.15;
 const TEMPLATE_REGION: Region = {
   left: TEMPLATE_INSET,
   top: TEMPLATE_INSET,
@@ -40,9 +40,10 @@ export interface SampleMatcher {
   findSample(photo: Buffer): Promise<SampleMatch | null>;
 }
 
+type Resolution = keyof typeof GRID_SIZES;
+
 interface Template extends SampleMatch {
-  coarseSignature: Float64Array;
-  fineSignature: Float64Array;
+  signatures: Record<Resolution, Float64Array>;
 }
 
 interface Candidate {
@@ -57,8 +58,10 @@ async function createTemplate(sample: SampleCover, rotation: Rotation): Promise<
   return {
     sample,
     rotation,
-    coarseSignature: computeSignature(image, TEMPLATE_REGION, COARSE_GRID_SIZE),
-    fineSignature: computeSignature(image, TEMPLATE_REGION, FINE_GRID_SIZE),
+    signatures: {
+      coarse: computeSignature(image, TEMPLATE_REGION, GRID_SIZES.coarse),
+      fine: computeSignature(image, TEMPLATE_REGION, GRID_SIZES.fine),
+    },
   };
 }
 
@@ -95,23 +98,28 @@ function findCandidates(
     correlation: -1,
   }));
   for (const region of regions) {
-    const signature = computeSignature(image, region, COARSE_GRID_SIZE);
+    const signature = computeSignature(image, region, GRID_SIZES.coarse);
     for (const candidate of candidates) {
-      const correlation = getDotProduct(signature, candidate.template.coarseSignature);
+      const correlation = getDotProduct(signature, candidate.template.signatures.coarse);
       if (correlation > candidate.correlation) Object.assign(candidate, { region, correlation });
     }
   }
   return candidates.sort((first, second) => second.correlation - first.correlation);
 }
 
-/** Hill-climbs on the fine signature, moving one edge of the region at a time. */
+/** Maximizes the correlation by hill climbing, moving one edge of the region at a time. */
 function refineCandidate(
   image: IntegralImage,
   { template, region: startRegion }: Candidate,
+  resolution: Resolution,
 ): Candidate {
   function scoreRegion(region: Region): Candidate {
-    const signature = computeSignature(image, region, FINE_GRID_SIZE);
-    return { template, region, correlation: getDotProduct(signature, template.fineSignature) };
+    const signature = computeSignature(image, region, GRID_SIZES[resolution]);
+    return {
+      template,
+      region,
+      correlation: getDotProduct(signature, template.signatures[resolution]),
+    };
   }
 
   let best = scoreRegion(startRegion);
@@ -148,7 +156,9 @@ export async function createSampleMatcher(): Promise<SampleMatcher> {
         REFINED_CANDIDATE_COUNT,
       );
       const { template, correlation } = getBestCandidate(
-        candidates.map((candidate) => refineCandidate(image, candidate)),
+        candidates
+          .map((candidate) => refineCandidate(image, candidate, 'coarse'))
+          .map((candidate) => refineCandidate(image, candidate, 'fine')),
       );
       if (correlation < MIN_CORRELATION) return null;
       return { sample: template.sample, rotation: template.rotation };

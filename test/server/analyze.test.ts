@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { analysisSchema } from '@spinetick/core';
 import { COVER_PROMPT } from '@spinetick/server/model/cover-prompt';
 import sharp from 'sharp';
@@ -26,6 +28,18 @@ describe('the response', () => {
     server.modelServer.enqueueReplies({ kind: 'reading', reading });
 
     expect(await postPhoto(server)).toMatchObject({ status: 200, body: { notComic: true } });
+  });
+
+  it('holds the decoded barcode although the model answers at once', async () => {
+    const server = await startTestServer();
+    const photo = await readFile(
+      new URL('../../dev/covers/images/glass-orchard-1.jpg', import.meta.url),
+    );
+
+    // A loaded machine may exceed the decoding timeout, so the request is repeated.
+    await expect
+      .poll(() => postPhoto(server, { photo }), { timeout: 30_000 })
+      .toHaveProperty('body.details.barcode', expect.stringMatching(/^\d{17}$/));
   });
 
   it("keeps the model's currency when it is not the requested one", async () => {

@@ -2,7 +2,7 @@ import { parseModelConfig } from '@spinetick/server/config';
 import { createOpenAiModel } from '@spinetick/server/model/openai-model';
 import { describe, expect, it } from 'vitest';
 
-import { CHAT_REQUEST, FALSE_VARIANT_READING, PHOTO } from './fixtures';
+import { FALSE_VARIANT_READING, PHOTO } from './fixtures';
 import { postPhoto, postQuestion, startTestServer } from './harness';
 
 const TIMEOUT_MS = 300_000;

@@ -43,6 +43,16 @@ describe.each(ENDPOINTS)('POST $path', ({ sendRequest }) => {
     });
   });
 
+  it('cancels a model response whose body stalls', async () => {
+    const server = await startTestServer({ config: SHORT_TIMEOUTS });
+    server.modelServer.enqueueReplies({ kind: 'stall', isAfterHeaders: true });
+
+    const { status } = await sendRequest(server);
+
+    expect(status).toBe(504);
+    await waitUntil(() => server.modelServer.requests[0]?.isAborted);
+  });
+
   it('cancels the model call when the client disconnects', async () => {
     const server = await startTestServer({
       config: { analyzeTimeoutMs: 60_000, chatTimeoutMs: 60_000 },

@@ -9,6 +9,8 @@ import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+const JSON_HEADERS = { 'content-type': 'application/json' };
+
 export type ModelReply =
   | { kind: 'reading'; reading: unknown }
   | { kind: 'text'; text: string }
@@ -17,8 +19,8 @@ export type ModelReply =
   /** A completion with `finish_reason: "length"`. */
   | { kind: 'cut_off' }
   | { kind: 'status'; status: number; retryAfterSeconds?: number; message?: string }
-  /** No response until the caller aborts. */
-  | { kind: 'stall' }
+  /** No response, or only its headers, until the caller aborts. */
+  | { kind: 'stall'; isAfterHeaders?: boolean }
   /** The connection is closed without a response. */
   | { kind: 'drop' };
 
@@ -89,7 +91,7 @@ async function parseRequest(incoming: IncomingMessage): Promise<ModelRequest> {
 }
 
 function sendJson(response: ServerResponse, status: number, body: unknown): void {
-  response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
+  response.writeHead(status, JSON_HEADERS).end(JSON.stringify(body));
 }
 
 function sendCompletion(response: ServerResponse, content: string, finishReason = 'stop'): void {
@@ -118,6 +120,7 @@ function sendReply(response: ServerResponse, reply: ModelReply): void {
       response.destroy();
       return;
     case 'stall':
+      if (reply.isAfterHeaders) response.writeHead(200, JSON_HEADERS).flushHeaders();
       return;
   }
 }

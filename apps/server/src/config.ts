@@ -7,7 +7,10 @@ import { jsonTextSchema } from './json-text-schema';
 
 /** The server responds this long before the app's timeout, so that the response still arrives. */
 const NETWORK_MARGIN_MS = 2000;
-const MODEL_QUEUE_TIMEOUT_MS = 10_000;
+
+/** Leaves a queued scan at least half of its time for the model call. */
+const MODEL_QUEUE_TIMEOUT_MS = (ANALYZE_TIMEOUT_MS - NETWORK_MARGIN_MS) / 2;
+
 const RESERVED_REQUEST_FIELDS = ['model', 'messages', 'stream'];
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info'] as const;
 

@@ -12,6 +12,10 @@ it('does not re-encode a JPEG that needs no change', async () => {
   expect(await preparePhoto(PHOTO)).toBe(PHOTO);
 });
 
+it('recompresses a JPEG of several megabytes', async () => {
+  expect((await preparePhoto(Buffer.concat([PHOTO], 5_000_000))).length).toBeLessThan(100_000);
+});
+
 it('shrinks the longest edge to 1,600 px', async () => {
   expect(await getPreparedMetadata(createImage(3000, 4000).jpeg())).toMatchObject({
     width: 1200,

@@ -8,6 +8,9 @@ import { MAX_UPLOAD_PIXELS } from './photo-limits';
 const FILE_SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 const FILE_SIGNATURE_LENGTH = 12;
 
+/** A larger file is recompressed, because a model request holds several base64 copies of it. */
+const MAX_PASSTHROUGH_BYTES = 2_000_000;
+
 // The operation cache would keep photos in memory after their requests have ended.
 sharp.cache(false);
 
@@ -15,8 +18,9 @@ function throwDamagedPhoto(): never {
   throw new ApiError('damaged_photo');
 }
 
-function needsReencoding(metadata: Metadata): boolean {
+function needsReencoding(upload: Buffer, metadata: Metadata): boolean {
   return (
+    upload.length > MAX_PASSTHROUGH_BYTES ||
     metadata.format !== 'jpeg' ||
     metadata.space !== 'srgb' ||
     Math.max(metadata.width, metadata.height) > MAX_PHOTO_EDGE ||
@@ -39,9 +43,10 @@ export async function preparePhoto(upload: Buffer): Promise<Buffer> {
   const metadata = await image.metadata().catch(throwDamagedPhoto);
   if (metadata.width * metadata.height > MAX_UPLOAD_PIXELS) throw new ApiError('too_many_pixels');
 
-  if (!needsReencoding(metadata)) {
-    // Only decoding reveals truncation. A small output lets libjpeg decode at 1/8 scale.
-    await image.resize(32, 32, { fit: 'fill' }).raw().toBuffer().catch(throwDamagedPhoto);
+  if (!needsReencoding(upload, metadata)) {
+    // Decoding through to the last row reveals a truncated file.
+    const lastRow = { left: 0, top: metadata.height - 1, width: metadata.width, height: 1 };
+    await image.extract(lastRow).raw().toBuffer().catch(throwDamagedPhoto);
     return upload;
   }
 
