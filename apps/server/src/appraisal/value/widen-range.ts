@@ -7,10 +7,10 @@ import {
 } from '@spinetick/core';
 
 /** The ratio of high to low that holds about four in five real sales. See docs/accuracy.md. */
-export const SALE_SPREADS = { raw: 3.5, slabbed: 3 };
+const SALE_SPREADS = { raw: 3.5, slabbed: 3 };
 
 /** The fraction by which rounding may move the midpoint. */
-export const MAX_MIDPOINT_SHIFT = 0.05;
+const MAX_MIDPOINT_SHIFT = 0.05;
 
 /** How much a shifted midpoint counts against a candidate, relative to a narrower spread. */
 const MIDPOINT_WEIGHT = 2;
