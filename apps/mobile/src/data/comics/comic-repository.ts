@@ -83,3 +83,11 @@ export function queryOtherCopyIds(comicId: string): LiveQuery<string[]> {
       ),
   };
 }
+
+export function queryHasComics(): LiveQuery<boolean> {
+  return {
+    key: 'hasComics',
+    topics: ['comics'],
+    load: async (sql) => (await sql.getFirstAsync('SELECT id FROM comics LIMIT 1', [])) !== null,
+  };
+}

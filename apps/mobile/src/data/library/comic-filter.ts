@@ -15,6 +15,12 @@ export interface ComicFilter {
   searchTerms?: SearchTerm[];
 }
 
+/** A filter with the name that the user knows it by, such as a collection's. */
+export interface ComicScope {
+  title: string;
+  filter: ComicFilter;
+}
+
 /** A filter and an order. */
 export interface ComicSelection {
   filter: ComicFilter;

@@ -2,7 +2,6 @@ import type { DoneComic, UnfinishedComic } from '@spinetick/core';
 
 import { deserializeAmounts } from '@/data/comics/comic-rows';
 import type { Topic } from '@/data/database/database';
-import { readDatabase } from '@/data/database/database';
 import type { LiveQuery } from '@/data/database/live-query';
 import { selectValues, type Sql } from '@/data/database/sql';
 
@@ -59,7 +58,11 @@ export function querySummaryPage(
   };
 }
 
-export function listComicIds(filter: ComicFilter): Promise<string[]> {
+export function queryComicIds(filter: ComicFilter): LiveQuery<string[]> {
   const { text, parameters } = buildFilterClause(filter);
-  return readDatabase((sql) => selectValues(sql, `SELECT id AS value ${text}`, parameters));
+  return {
+    key: `comicIds:${JSON.stringify(filter)}`,
+    topics: getFilterTopics(filter),
+    load: (sql) => selectValues(sql, `SELECT id AS value ${text}`, parameters),
+  };
 }

@@ -13,18 +13,13 @@ import { printHtml } from '@/data/files/user-files';
 import {
   buildSelectionClause,
   type ComicFilter,
+  type ComicScope,
   type ComicSelection,
 } from '@/data/library/comic-filter';
 import { selectStats } from '@/data/library/comic-stats';
 import { readThumbnailBase64 } from '@/data/photos/thumbnails';
 import { settings$ } from '@/data/stores/settings';
 import type { ReportProgress } from '@/lib/task-progress';
-
-/** The library or one collection. */
-export interface ReportScope {
-  title: string;
-  filter: ComicFilter;
-}
 
 /** The print engine takes one HTML string, so only the most valuable comics get a thumbnail. */
 const MAX_THUMBNAIL_COUNT = 500;
@@ -47,7 +42,7 @@ function loadReportData(
 }
 
 export async function shareCsvReport(
-  scope: ReportScope,
+  scope: ComicScope,
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { comics } = await loadReportData(scope.filter, 'issue');
@@ -56,7 +51,7 @@ export async function shareCsvReport(
 }
 
 export async function printInventory(
-  scope: ReportScope,
+  scope: ComicScope,
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { comics, stats } = await loadReportData(scope.filter, 'value');

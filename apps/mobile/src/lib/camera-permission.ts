@@ -1,0 +1,1 @@
+export { getCameraPermissionsAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
