@@ -1,0 +1,1 @@
+export { ComicScreen as default } from '@/components/comic/comic-screen';

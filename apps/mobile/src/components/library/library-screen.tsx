@@ -1,0 +1,121 @@
+import type { SortKey } from '@spinetick/core';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useState } from 'react';
+
+import { RejectedScansNotice } from '@/components/scan/rejected-scans-notice';
+import { ScanProgress } from '@/components/scan/scan-progress';
+import { TabHeader } from '@/components/shell/tab-header';
+import { StatsPanel } from '@/components/stats/stats-panel';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen, ScreenBody } from '@/components/ui/screen';
+import { SearchInput } from '@/components/ui/search-input';
+import { queryHasComics } from '@/data/comics/comic-repository';
+import type { ComicFilter } from '@/data/library/comic-filter';
+import type { ComicSummary } from '@/data/library/comic-summaries';
+import { useComicSearch } from '@/hooks/use-comic-search';
+import { useLiveQuery } from '@/hooks/use-live-query';
+import { useSelection } from '@/hooks/use-selection';
+import { useGridColumnCount, useNavigationKind } from '@/hooks/use-window-layout';
+import { openComic } from '@/lib/navigation';
+
+import { ComicCard } from './comic-card';
+import { ComicGrid } from './comic-grid';
+import { EmptyLibrary } from './empty-library';
+import { ExportReminder } from './export-reminder';
+import { FilterChips, isFilterActive } from './filter-chips';
+import { LibraryBar } from './library-bar';
+import { SearchOutcomeNote } from './search-outcome-note';
+import { SelectionBar } from './selection-bar';
+
+function LibraryBrowser(): ReactNode {
+  const [filter, setFilter] = useState<ComicFilter>({});
+  const [sortKey, setSortKey] = useState<SortKey>('dateAdded');
+  const [isSelecting, setIsSelecting] = useState(false);
+  const selection = useSelection();
+  const search = useComicSearch(filter, sortKey);
+  const columnCount = useGridColumnCount();
+  const isSearchInBar = useNavigationKind() !== 'bar' && !isSelecting;
+  const { list } = search;
+  const isNarrowed = isFilterActive(filter) || search.query.trim() !== '';
+
+  function clearFilters(): void {
+    setFilter({});
+    search.setQuery('');
+  }
+
+  function stopSelecting(): void {
+    setIsSelecting(false);
+    selection.replaceIds([]);
+  }
+
+  function renderComic(comic: ComicSummary): ReactNode {
+    function toggleComic(): void {
+      setIsSelecting(true);
+      selection.toggleId(comic.id);
+    }
+    return (
+      <ComicCard
+        comic={comic}
+        isSelected={isSelecting ? selection.selectedIds.has(comic.id) : undefined}
+        onPress={isSelecting ? toggleComic : () => openComic(comic.id)}
+        onLongPress={toggleComic}
+      />
+    );
+  }
+
+  const searchInput = <SearchInput query={search.query} onChange={search.setQuery} />;
+
+  return (
+    <>
+      {isSelecting && list ? (
+        <SelectionBar filter={list.selection.filter} selection={selection} onExit={stopSelecting} />
+      ) : (
+        <LibraryBar
+          searchInput={isSearchInBar && searchInput}
+          sortKey={sortKey}
+          onSort={setSortKey}
+          onStartSelecting={() => setIsSelecting(true)}
+        />
+      )}
+      <ComicGrid
+        list={list}
+        columnCount={columnCount}
+        renderComic={renderComic}
+        header={
+          <>
+            <StatsPanel list={list} title={isNarrowed ? 'Listed comics' : 'Library'} />
+            {list && <ScanProgress list={list} />}
+            <RejectedScansNotice />
+            <ExportReminder />
+            {!isSearchInBar && searchInput}
+            <FilterChips filter={filter} onChange={setFilter} />
+            <SearchOutcomeNote search={search} />
+          </>
+        }
+        emptyState={
+          <EmptyState
+            icon={SearchX}
+            title="No comics match"
+            message="Try fewer words, or look in every era."
+            actions={[{ label: 'Show all comics', tone: 'neutral', onPress: clearFilters }]}
+          />
+        }
+      />
+    </>
+  );
+}
+
+export function LibraryScreen(): ReactNode {
+  const hasComics = useLiveQuery(queryHasComics());
+  return (
+    <Screen title="Library">
+      {hasComics ? <LibraryBrowser /> : <TabHeader title="Library" />}
+      {hasComics === false && (
+        <ScreenBody>
+          <RejectedScansNotice />
+          <EmptyLibrary />
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}

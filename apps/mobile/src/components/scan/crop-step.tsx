@@ -1,0 +1,77 @@
+import type { Rotation } from '@spinetick/core';
+import { router } from 'expo-router';
+import Maximize from 'lucide-react-native/icons/maximize';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/flex';
+import { Header } from '@/components/ui/header';
+import { Text } from '@/components/ui/text';
+import type { PhotoDraft } from '@/data/photos/photo-draft';
+import { enqueueScan } from '@/data/scans/scan-intake';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { FULL_CROP, moveCropCorner, rotateCrop } from '@/lib/crop';
+
+import { CaptureLayout } from './capture-layout';
+import { CropEditor } from './crop-editor';
+
+const NEXT_ROTATION: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
+
+interface CropStepProps {
+  initialDraft: PhotoDraft;
+  onRetake: () => void;
+}
+
+export function CropStep({ initialDraft, onRetake }: CropStepProps): ReactNode {
+  const [rotation, setRotation] = useState(initialDraft.rotation);
+  const [crop, setCrop] = useState(initialDraft.crop);
+  const draft = { ...initialDraft, rotation, crop };
+  useAndroidBack(onRetake);
+
+  function rotatePhoto(): void {
+    setRotation(NEXT_ROTATION[rotation]);
+    setCrop(rotateCrop);
+  }
+
+  async function submitPhoto(): Promise<void> {
+    const comicId = await enqueueScan(draft);
+    if (comicId) router.replace(`/comic/${comicId}`);
+  }
+
+  const controls = (
+    <>
+      <Row wrap gap="sm" justify="center">
+        <Button label="Rotate" icon={RotateCw} tone="link" size="small" onPress={rotatePhoto} />
+        <Button
+          label="Whole photo"
+          icon={Maximize}
+          tone="link"
+          size="small"
+          onPress={() => setCrop(FULL_CROP)}
+        />
+      </Row>
+      <Row wrap gap="sm">
+        <Button grow label="Retake" tone="neutral" onPress={onRetake} />
+        <Button grow label="Use photo" onPress={submitPhoto} />
+      </Row>
+    </>
+  );
+
+  return (
+    <>
+      <Header title="Check the photo" exitLabel="Close" />
+      <CaptureLayout controls={controls}>
+        <Text variant="caption" color="muted" align="center">
+          Drag the corners. Keep every edge of the comic in.
+        </Text>
+        <CropEditor
+          draft={draft}
+          onMoveCorner={(corner, deltaX, deltaY) =>
+            setCrop((current) => moveCropCorner(current, corner, deltaX, deltaY))
+          }
+        />
+      </CaptureLayout>
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { CameraView } from 'expo-camera';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { COVER_ASPECT_RATIO } from '@/constants/layout';
+import { capturePhoto } from '@/data/photos/photo-sources';
+import type { CapturedPhoto } from '@/hooks/use-lot-shots';
+import { useMeasuredSize } from '@/hooks/use-measured-size';
+import { getFrameCrop } from '@/lib/crop';
+import { centerRect, fitSize, type Rect, scaleSize, type Size } from '@/lib/geometry';
+
+import { FrameMask } from './frame-corners';
+
+export interface ViewfinderHandle {
+  /** Resolves with the photo and the crop that the guide frame marks on it. */
+  takePhoto(): Promise<CapturedPhoto>;
+}
+
+interface ViewfinderProps {
+  ref: Ref<ViewfinderHandle>;
+  isTorchOn: boolean;
+  onReady: () => void;
+  onError: () => void;
+}
+
+/** The guide frame leaves room for the crop's margin, because iOS crops a photo to the preview. */
+const FRAME_FRACTION = 0.88;
+
+function getGuideFrame(viewfinder: Size): Rect {
+  const frameSize = fitSize(
+    { width: COVER_ASPECT_RATIO, height: 1 },
+    scaleSize(viewfinder, FRAME_FRACTION),
+  );
+  return centerRect(frameSize, viewfinder);
+}
+
+export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
+  const cameraRef = useRef<CameraView>(null);
+  const [size, measureSize] = useMeasuredSize();
+  const isFocused = useIsFocused();
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      if (!cameraRef.current || !size) throw new Error('takePhoto() was called before onReady.');
+      const source = await capturePhoto(cameraRef.current);
+      return { source, crop: getFrameCrop(getGuideFrame(size), size, source) };
+    },
+  }));
+
+  return (
+    <View onLayout={measureSize} style={styles.viewfinder}>
+      {isFocused && (
+        <CameraView
+          ref={cameraRef}
+          facing="back"
+          enableTorch={isTorchOn}
+          onCameraReady={onReady}
+          onMountError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {size && <FrameMask frame={getGuideFrame(size)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: { flex: 1, overflow: 'hidden' },
+});
