@@ -1,6 +1,6 @@
 import { type Reading, readingSchema } from '@spinetick/server/appraisal/reading';
 
-import readings from './readings.json';
+import readings from './readings.json' with { type: 'json' };
 
 export interface SampleCover {
   /** Base name of the cover's files: `artwork/<id>.svg` and `images/<id>.jpg`. */
