@@ -6,14 +6,12 @@ import {
   launchImageLibraryAsync,
 } from 'expo-image-picker';
 
+import { hasErrorCode } from '@/lib/error-code';
+
 import type { SourcePhoto } from './photo-draft';
 
 const CAPTURE_RETRY_DELAY_MS = 50;
 const MAX_CAPTURE_ATTEMPT_COUNT = 60;
-
-function isCameraNotReadyError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_CAMERA_NOT_READY';
-}
 
 /** Takes a photo. The camera can report that it is ready before its first frame has arrived. */
 export async function capturePhoto(camera: CameraView, attemptCount = 1): Promise<SourcePhoto> {
@@ -24,7 +22,10 @@ export async function capturePhoto(camera: CameraView, attemptCount = 1): Promis
     });
     return { uri, width, height };
   } catch (error) {
-    if (!isCameraNotReadyError(error) || attemptCount === MAX_CAPTURE_ATTEMPT_COUNT) {
+    if (
+      !hasErrorCode(error, 'ERR_CAMERA_NOT_READY') ||
+      attemptCount === MAX_CAPTURE_ATTEMPT_COUNT
+    ) {
       throw new UserFacingError('The camera couldn’t take the photo. Try again.', { cause: error });
     }
     await new Promise((resolve) => setTimeout(resolve, CAPTURE_RETRY_DELAY_MS));

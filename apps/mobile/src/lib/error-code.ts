@@ -1,0 +1,4 @@
+/** True when `error` is a native module's exception with the given `code`. */
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}
