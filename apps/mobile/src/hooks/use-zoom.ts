@@ -42,11 +42,14 @@ export function useZoom(): Zoom {
     'worklet';
     scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE));
   });
-  const pan = Gesture.Pan().onChange(({ changeX, changeY }) => {
-    'worklet';
-    offsetX.set(limitOffset(offsetX.get() + changeX, width, scale.get()));
-    offsetY.set(limitOffset(offsetY.get() + changeY, height, scale.get()));
-  });
+  // Without averageTouches, Android follows one finger and the photo drifts during a pinch.
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      'worklet';
+      offsetX.set(limitOffset(offsetX.get() + changeX, width, scale.get()));
+      offsetY.set(limitOffset(offsetY.get() + changeY, height, scale.get()));
+    });
   const doubleTap = Gesture.Tap().numberOfTaps(2).runOnJS(true).onEnd(toggleZoom);
 
   const zoomStyle = useAnimatedStyle(() => ({
