@@ -4,7 +4,10 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: {
-    alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) },
+    alias: {
+      '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)),
+      '@test-support': fileURLToPath(new URL('test/support', import.meta.url)),
+    },
   },
   test: {
     include: ['{apps,packages,dev,test}/**/*.test.ts'],

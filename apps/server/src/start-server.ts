@@ -1,4 +1,4 @@
-import { createBarcodeReader } from './barcode/barcode-reader';
+import { type BarcodeReader, createBarcodeReader } from './barcode/barcode-reader';
 import type { ServerConfig } from './config';
 import { createAdmissionControl } from './http/admission-control';
 import { buildApp } from './http/build-app';
@@ -12,6 +12,8 @@ export const REQUESTS_PER_MODEL_SLOT = 4;
 export interface ServerServices {
   config: ServerConfig;
   model: Model;
+  /** Defaults to the zxing worker pool. */
+  barcodeReader?: BarcodeReader;
   /** A web build to serve at `/`. Without it, the server offers only the API. */
   webRootDirectory?: string;
   /** Defaults to standard output. */
@@ -30,7 +32,7 @@ export async function startServer(services: ServerServices): Promise<RunningServ
   const admissionControl = createAdmissionControl(
     config.modelConcurrency * REQUESTS_PER_MODEL_SLOT,
   );
-  const barcodeReader = createBarcodeReader();
+  const barcodeReader = services.barcodeReader ?? createBarcodeReader();
   const app = await buildApp({ ...services, model, admissionControl, barcodeReader });
 
   async function close(): Promise<void> {

@@ -17,7 +17,7 @@ import {
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { buildReading } from '../../../../test/support/reading-builder';
+import { buildReading } from '@test-support/reading-builder';
 import { appraiseReading } from './appraise-reading';
 import { coverReadingSchema } from './reading';
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { appraiseTestReading } from '../../../../test/support/reading-builder';
+import { appraiseTestReading } from '@test-support/reading-builder';
 import { appraiseReading } from './appraise-reading';
 
 describe('a photo of no front cover', () => {

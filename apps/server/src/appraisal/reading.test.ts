@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildReading, type ReadingOverrides } from '../../../../test/support/reading-builder';
+import { buildReading, type ReadingOverrides } from '@test-support/reading-builder';
 import { readingSchema } from './reading';
 
 describe('readingSchema', () => {

@@ -34,7 +34,7 @@ IDENTITY
   - "key_issue": collectors seek it for an event, origin or creator. Most comics are not keys, and a reprint is neither a key nor a first appearance.
   - "newsstand" or "direct": never both, and neither before 1977. From 1979 to 1993 a clean barcode is newsstand; a struck barcode, art or a slogan is direct. Later, follow the printed wording.
   - "price_variant": Marvel 30¢ of April to August 1976, Marvel 35¢ of June to October 1977, or a Canadian, pence or Australian price printed alone. Several prices together are no variant.
-  - "print_variant": a second or later printing.
+  - "print_variant": a variant cover, or a second or later printing.
 - keyNote: one sentence on why it is a key, or null.
 - characters: up to 6 main characters.
 - alternatives: up to 3 other comics that this could be, each {series, issueNumber, year}, with year null if unknown. Empty if you are sure.

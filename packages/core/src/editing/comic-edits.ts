@@ -72,8 +72,15 @@ function getTypedFields(comic: DoneComic): Partial<Pick<Appraisal, CorrectableFi
   return Object.fromEntries(fields.map((field) => [field, comic[field]]));
 }
 
+/** Series and issue are always included, so that a re-estimate cannot turn into another comic. */
 export function getCorrection(comic: DoneComic): Correction {
-  return { ...getTypedFields(comic), originalityAnswer: comic.originalityAnswer ?? undefined };
+  const { series, issueNumber } = comic;
+  return {
+    series,
+    issueNumber,
+    ...getTypedFields(comic),
+    originalityAnswer: comic.originalityAnswer ?? undefined,
+  };
 }
 
 /** Replaces the estimate with `analysis` and keeps every field that the user typed. */

@@ -18,7 +18,8 @@ const CURRENCY_SYMBOLS: Record<string, string[]> = {
 };
 
 const CURRENCY_TOKEN = /[\p{L}\p{Sc}]+/gu;
-const OUTER_CURRENCY_TOKENS = /^[\p{L}\p{Sc}]+|[\p{L}\p{Sc}]+$/gu;
+const OUTER_CURRENCY_TOKENS = /^[\p{L}\p{Sc}\s]+|[\p{L}\p{Sc}\s]+$/gu;
+const GROUPING_SPACES = /[\s'’](?=\d{3}(?!\d))/g;
 const DECIMAL_POINT_NUMBER = /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d{0,2})?$/;
 const DECIMAL_COMMA_NUMBER = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d{0,2})?$/;
 const AMBIGUOUS_NUMBER = /^\d{1,3}\.\d{3}$/;
@@ -34,7 +35,7 @@ function parseNumber(digits: string): number {
 /** Parses "$1,200.50", "1.200,50 €" or "12,50" to major units of `currency`. */
 export function parseAmount(text: string, currency: string): ParsedAmount {
   const upperCaseText = text.normalize('NFKC').toUpperCase();
-  const digits = upperCaseText.replace(/[\s'’]/g, '').replace(OUTER_CURRENCY_TOKENS, '');
+  const digits = upperCaseText.replace(OUTER_CURRENCY_TOKENS, '').replace(GROUPING_SPACES, '');
 
   if (/^[-−]/.test(digits)) return { error: 'A value can’t be negative.' };
   if (AMBIGUOUS_NUMBER.test(digits)) {

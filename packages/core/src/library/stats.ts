@@ -1,5 +1,5 @@
 import { roundAmount, toMajorUnits } from '../rules/money';
-import { getMidpoint, type ValueRange } from '../rules/value-range';
+import type { ValueRange } from '../rules/value-range';
 import type { Comic } from '../schemas/comic';
 
 /** The sums over all comics that share a status and a currency. Amounts are in minor units. */
@@ -68,7 +68,9 @@ export function computeStats(groups: StatsGroup[], currency: string): Stats {
   const doneCount = sumField(doneGroups, 'comicCount');
   const failedCount = sumField(failedGroups, 'comicCount');
   const { total, comicCount: includedCount } = computeSubtotal(includedGroups, currency);
-  const totalMidpoint = roundAmount(getMidpoint(total), currency);
+  const boundSum =
+    sumField(includedGroups, 'valueLowSum') + sumField(includedGroups, 'valueHighSum');
+  const totalMidpoint = toMajorUnits(Math.round(boundSum / 2), currency);
 
   return {
     currency,

@@ -1,6 +1,6 @@
 export const FEATURES = [
-  'first_appearance',
   'key_issue',
+  'first_appearance',
   'newsstand',
   'direct',
   'price_variant',

@@ -10,7 +10,14 @@ import { isOnline$ } from '@/data/stores/network';
 import { settings$ } from '@/data/stores/settings';
 
 import { computeConcurrency, computePauseMs, isServiceFailure } from './scan-pacing';
-import { type ActiveScan, completeScan, failScan, rejectScan, startScan } from './scan-transitions';
+import {
+  type ActiveScan,
+  completeScan,
+  failScan,
+  rejectScan,
+  requeueScan,
+  startScan,
+} from './scan-transitions';
 import { selectFreeScansLeft } from './scan-usage';
 
 // The queue itself is the set of pending rows in the database, so it survives a restart. This
@@ -23,6 +30,8 @@ interface NextScan extends ActiveScan {
 
 /** True while the queue waits after a failure of the service. */
 export const isQueuePaused$ = observable(false);
+
+const REQUEUE_DELAY_MS = 15_000;
 
 const dispatchMutex = new Mutex();
 
@@ -69,6 +78,11 @@ async function runScan(scan: NextScan): Promise<void> {
   }
 }
 
+/** Releases a scan whose outcome could not be written, as soon as storage accepts a write again. */
+function scheduleRequeue(scan: ActiveScan): void {
+  setTimeout(() => requeueScan(scan).catch(() => scheduleRequeue(scan)), REQUEUE_DELAY_MS);
+}
+
 /** Resolves with null when nothing is pending, or when concurrency or quota allow no more. */
 async function selectNextScan(sql: Sql): Promise<NextScan | null> {
   const isFree = !isPremium();
@@ -93,7 +107,7 @@ function dispatchScans(): void {
       while (isOnline$.peek() && !isQueuePaused$.peek()) {
         const scan = await readDatabase(selectNextScan);
         if (!scan) return;
-        if (await startScan(scan)) runScan(scan).catch(console.error);
+        if (await startScan(scan)) runScan(scan).catch(() => scheduleRequeue(scan));
       }
     })
     .catch(console.error);

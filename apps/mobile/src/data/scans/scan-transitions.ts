@@ -88,3 +88,7 @@ export async function failScan(scan: ActiveScan, errorMessage: string): Promise<
     ]),
   );
 }
+
+export async function requeueScan(scan: ActiveScan): Promise<void> {
+  await settleScan(scan, [], (sql, comic) => upsertComics(sql, [{ ...comic, status: 'pending' }]));
+}

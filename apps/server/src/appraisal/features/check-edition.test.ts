@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  appraiseTestReading,
-  type ReadingOverrides,
-} from '../../../../../test/support/reading-builder';
+import { appraiseTestReading, type ReadingOverrides } from '@test-support/reading-builder';
 
 const MONTH_BARCODE = '75960612345605';
 const ISSUE_BARCODE = '75960612345601211';

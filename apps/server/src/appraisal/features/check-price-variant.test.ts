@@ -1,10 +1,7 @@
 import { getConfidenceLevel } from '@spinetick/core';
 import { describe, expect, it } from 'vitest';
 
-import {
-  appraiseTestReading,
-  type ReadingOverrides,
-} from '../../../../../test/support/reading-builder';
+import { appraiseTestReading, type ReadingOverrides } from '@test-support/reading-builder';
 
 function buildClaim(publisher: string, coverDate: string, price: string | null): ReadingOverrides {
   return {

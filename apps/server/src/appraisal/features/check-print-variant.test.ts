@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import {
-  appraiseTestReading,
-  type ReadingOverrides,
-} from '../../../../../test/support/reading-builder';
+import { appraiseTestReading, type ReadingOverrides } from '@test-support/reading-builder';
 
 function appraiseWithAddOn(addOn: string, overrides: ReadingOverrides = {}) {
   return appraiseTestReading(

@@ -1,7 +1,7 @@
 import { type Defect, ESTIMATED_GRADE_STEPS, MAX_RAW_GRADE } from '@spinetick/core';
 import { describe, expect, it } from 'vitest';
 
-import { appraiseTestReading } from '../../../../../test/support/reading-builder';
+import { appraiseTestReading } from '@test-support/reading-builder';
 
 const HEAVY_TEAR: Defect = { kind: 'tear', severity: 'heavy', zone: 'top' };
 const WRITING: Defect = { kind: 'writing', severity: 'moderate', zone: 'centre' };

@@ -1,7 +1,7 @@
 import { getConfidenceLevel } from '@spinetick/core';
 import { describe, expect, it } from 'vitest';
 
-import { appraiseTestReading } from '../../../../../test/support/reading-builder';
+import { appraiseTestReading } from '@test-support/reading-builder';
 
 const MARVEL_UPC = '759606123456';
 const DC_UPC = '761941123456';

@@ -1,10 +1,7 @@
 import { DISPLAY_CURRENCIES, getReprintRange, getValueRange } from '@spinetick/core';
 import { describe, expect, it } from 'vitest';
 
-import {
-  appraiseTestReading,
-  type ReadingOverrides,
-} from '../../../../../test/support/reading-builder';
+import { appraiseTestReading, type ReadingOverrides } from '@test-support/reading-builder';
 
 const CLEAN_KEY: ReadingOverrides = {
   features: ['first_appearance', 'key_issue'],
