@@ -74,6 +74,14 @@ describe('a capture', () => {
     });
   });
 
+  test('is kept whole when its orientation differs from the screen', async () => {
+    readSensor.mockResolvedValueOnce({ width: 4000, height: 3000 });
+
+    await scanCover();
+
+    expect(readImage(getStoredPhotoUri())).toMatchObject({ width: 1600, height: 1200 });
+  });
+
   test('is stored under the document directory with a longest edge of 1,600 pixels', async () => {
     await scanCover();
 
@@ -140,4 +148,12 @@ test('a 48-megapixel gallery photo is downscaled before it is rotated', async ()
     { resize: { width: 3072, height: 4096 } },
     { rotate: 90 },
   ]);
+});
+
+test('a scan fails with a timeout when the server does not respond', async () => {
+  jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.abort());
+
+  await scanCover();
+
+  expect(screen.getByText(/^The server took too long to answer/)).toBeOnTheScreen();
 });

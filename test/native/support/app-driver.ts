@@ -13,6 +13,7 @@ import { createHttpBackend } from '@/data/backend/http-backend';
 import { upsertComics } from '@/data/comics/comic-repository';
 import { writeDatabase } from '@/data/database/database';
 import { writeDocumentBase64 } from '@/data/files/document-files';
+import { resumeQueue } from '@/data/scans/scan-queue';
 import { registerServices } from '@/data/services';
 import { openLibrary } from '@/data/startup';
 import { writeStoredValue } from '@/data/stores/stored-value';
@@ -68,6 +69,7 @@ export async function launchApp({
 
   registerServices({ backend: createHttpBackend(API_URL), billing: null });
   await openLibrary();
+  resumeQueue();
   await storeComics(comics);
   renderRouter(ROUTES_DIRECTORY, { wrapper: AppProviders });
   await advanceTime();

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { suggestQuestions } from '@spinetick/core';
+import { stripMarkdown, suggestQuestions } from '@spinetick/core';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactNode, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
@@ -17,6 +17,7 @@ import { type Chat, queryChat } from '@/data/chat/chat-repository';
 import { checkQuestionAccess, sendQuestion } from '@/data/chat/send-question';
 import { isOnline$ } from '@/data/stores/network';
 import { useLiveQuery } from '@/hooks/use-live-query';
+import { useNativeAnnouncement } from '@/hooks/use-native-announcement';
 
 import { ChatIntro } from './chat-intro';
 import { MessageBubble, TypingIndicator } from './message-bubble';
@@ -28,6 +29,10 @@ function Conversation({ comic, chat }: ComicProps & { chat: Chat }): ReactNode {
   const [isSubmitting, setIsSubmitting] = useState(false);
   const isOnline = useValue(isOnline$);
   const { messages, freeQuestionsLeft } = chat;
+  const latestMessage = messages.at(-1);
+  useNativeAnnouncement(
+    latestMessage?.role === 'assistant' ? stripMarkdown(latestMessage.text) : undefined,
+  );
   const isAwaitingAnswer = messages.some((message) => message.state === 'sending');
   const canSend = isOnline && !isAwaitingAnswer && !isSubmitting;
   const suggestions = suggestQuestions(
@@ -62,7 +67,7 @@ function Conversation({ comic, chat }: ComicProps & { chat: Chat }): ReactNode {
         contentContainerStyle={styles.messages}
       >
         <ChatIntro comic={comic} />
-        <Column role="log" aria-label="Messages" aria-live="polite" gap="md">
+        <Column role="log" aria-label="Messages" gap="md">
           {messages.map((message) => (
             <MessageBubble
               key={message.id}

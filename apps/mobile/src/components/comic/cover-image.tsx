@@ -38,6 +38,7 @@ export function CoverImage({
       {typeof uri === 'string' && (
         <Image
           source={{ uri }}
+          accessible={label !== ''}
           accessibilityLabel={label}
           contentFit={isFullSize ? 'contain' : 'cover'}
           // A disk cache would keep a copy of the photo after its comic is deleted.

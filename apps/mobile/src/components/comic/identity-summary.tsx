@@ -2,6 +2,7 @@ import {
   type ConfidenceLevel,
   ERA_NAMES,
   FEATURE_NAMES,
+  FEATURES,
   formatComicName,
   formatCoverDate,
   getConfidenceLevel,
@@ -56,7 +57,7 @@ export function IdentitySummary({
         <ConfidenceTag confidence={comic.confidence} />
         <Tag text={`${ERA_NAMES[comic.era]} Age`} tone="accent" />
         {originality === 'reprint' && <Tag text="Reprint" tone="caution" />}
-        {comic.features.map((feature) => (
+        {FEATURES.filter((feature) => comic.features.includes(feature)).map((feature) => (
           <Tag
             key={feature}
             text={FEATURE_NAMES[feature]}

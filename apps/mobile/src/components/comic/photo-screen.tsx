@@ -38,6 +38,7 @@ export function PhotoScreen({ comic }: ComicProps): ReactNode {
             <Animated.View style={[styles.content, zoomStyle]}>
               <Image
                 source={{ uri }}
+                accessible
                 accessibilityLabel={`Cover of ${formatComicName(comic)}`}
                 contentFit="contain"
                 cachePolicy="none"

@@ -1,5 +1,4 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/flex';
@@ -45,18 +44,11 @@ function Cell({ list, columnCount, renderComic, index }: CellProps & { index: nu
 
 /** Lays out a list of any length. Each cell loads its own comic by index. */
 export function ComicGrid({ list, columnCount, renderComic, ...props }: ComicGridProps): ReactNode {
-  const listRef = useRef<LegendListRef>(null);
-  const firstVisibleIndexRef = useRef(0);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
   const comicCount = list?.stats.comicCount ?? SKELETON_ROW_COUNT * columnCount;
   const rows = Array.from({ length: Math.ceil(comicCount / columnCount) }, (_, rowIndex) => ({
     firstComicIndex: rowIndex * columnCount,
   }));
-
-  // Rotating or unfolding the device changes the column count; the same comics stay in view.
-  useEffect(() => {
-    const index = Math.floor(firstVisibleIndexRef.current / columnCount);
-    if (index > 0) void listRef.current?.scrollToIndex({ index, animated: false });
-  }, [columnCount]);
 
   function renderRow({ firstComicIndex }: GridRow): ReactNode {
     return (
@@ -82,13 +74,15 @@ export function ComicGrid({ list, columnCount, renderComic, ...props }: ComicGri
 
   return (
     <VirtualList
-      ref={listRef}
+      // Rotating or unfolding changes the column count. The list then remounts at the same comics.
+      key={columnCount}
+      initialIndex={Math.floor(Math.min(firstVisibleIndex, comicCount - 1) / columnCount)}
       items={rows}
-      getKey={(row) => `${columnCount}:${row.firstComicIndex}`}
+      getKey={(row) => String(row.firstComicIndex)}
       renderItem={renderRow}
       estimatedItemHeight={columnCount === 1 ? COMIC_ROW_HEIGHT + SPACE.md : ESTIMATED_CARD_HEIGHT}
       onViewableItemsChanged={({ viewableItems: [firstRow] }) => {
-        if (firstRow) firstVisibleIndexRef.current = firstRow.item.firstComicIndex;
+        if (firstRow) setFirstVisibleIndex(firstRow.item.firstComicIndex);
       }}
       {...props}
     />

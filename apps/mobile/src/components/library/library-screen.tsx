@@ -84,9 +84,11 @@ function LibraryBrowser(): ReactNode {
         header={
           <>
             <StatsPanel list={list} title={isNarrowed ? 'Listed comics' : 'Library'} />
-            {list && <ScanProgress list={list} />}
+            {list && list.stats.comicCount - list.stats.doneCount > 1 && (
+              <ScanProgress list={list} />
+            )}
             <RejectedScansNotice />
-            <ExportReminder />
+
             {!isSearchInBar && searchInput}
             <FilterChips filter={filter} onChange={setFilter} />
             <SearchOutcomeNote search={search} />
@@ -101,6 +103,7 @@ function LibraryBrowser(): ReactNode {
           />
         }
       />
+      <ExportReminder />
     </>
   );
 }

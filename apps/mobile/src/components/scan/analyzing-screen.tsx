@@ -1,7 +1,7 @@
 import type { UnfinishedComic } from '@spinetick/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { confirmDeleteComics } from '@/components/comic/confirm-delete-comics';
 import { CoverImage } from '@/components/comic/cover-image';
@@ -46,14 +46,11 @@ export function AnalyzingScreen({ comic }: { comic: UnfinishedComic }): ReactNod
       <ScreenBody>
         <EmptyState
           illustration={
-            <CoverImage
-              photoPath={comic.photoPath}
-              size="full"
-              label="Your photo"
-              style={styles.photo}
-            >
-              <ScanStateOverlay state={state} />
-            </CoverImage>
+            <View style={styles.photo}>
+              <CoverImage photoPath={comic.photoPath} size="full" label="Your photo">
+                <ScanStateOverlay state={state} />
+              </CoverImage>
+            </View>
           }
           title={title}
           message={comic.errorMessage ? `${comic.errorMessage} ${message}` : message}
@@ -65,5 +62,6 @@ export function AnalyzingScreen({ comic }: { comic: UnfinishedComic }): ReactNod
 }
 
 const styles = StyleSheet.create({
+  // Yoga applies an aspect ratio before maxWidth, so a wrapper limits the width.
   photo: { width: '56%', maxWidth: 280 },
 });

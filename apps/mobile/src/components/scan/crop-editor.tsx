@@ -37,6 +37,7 @@ function CropCanvas({
         <View style={[rotateSize(size, rotation), { transform: [{ rotate: `${rotation}deg` }] }]}>
           <Image
             source={{ uri: source.uri }}
+            accessible
             accessibilityLabel="Your photo"
             cachePolicy="none"
             style={StyleSheet.absoluteFill}

@@ -1,7 +1,7 @@
 import { CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, type Ref, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 import { COVER_ASPECT_RATIO } from '@/constants/layout';
 import { capturePhoto } from '@/data/photos/photo-sources';
@@ -35,6 +35,15 @@ function getGuideFrame(viewfinder: Size): Rect {
   return centerRect(frameSize, viewfinder);
 }
 
+/**
+ * A phone orients a photo by gravity and the preview by the screen. They disagree when rotation is
+ * locked or the phone is held flat, and the guide frame then marks the wrong pixels.
+ */
+function isRotatedFromPreview(photo: Size): boolean {
+  const isLandscape = ({ width, height }: Size): boolean => width > height;
+  return Platform.OS !== 'web' && isLandscape(photo) !== isLandscape(Dimensions.get('screen'));
+}
+
 export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
   const [size, measureSize] = useMeasuredSize();
@@ -44,6 +53,7 @@ export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps
     async takePhoto() {
       if (!cameraRef.current || !size) throw new Error('takePhoto() was called before onReady.');
       const source = await capturePhoto(cameraRef.current);
+      if (isRotatedFromPreview(source)) return { source };
       return { source, crop: getFrameCrop(getGuideFrame(size), size, source) };
     },
   }));

@@ -30,7 +30,11 @@ export function StatsFigures({ stats }: { stats: Stats }): ReactNode {
         <LabeledValue
           label="Estimated value"
           value={formatMoney(stats.totalMidpoint, stats.currency)}
-          caption={formatValueRange(stats.total, stats.currency)}
+          caption={
+            stats.averageValue === null
+              ? 'Nothing priced'
+              : formatValueRange(stats.total, stats.currency)
+          }
           style={styles.figures}
         />
         <Row wrap gap="lg" align="flex-start" style={styles.counts}>

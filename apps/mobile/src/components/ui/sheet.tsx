@@ -37,6 +37,7 @@ export function Sheet({ title, dismissLabel = 'Cancel', children }: SheetProps):
       <BottomSheet
         enablePanDownToClose
         enableOverDrag={false}
+        overDragResistanceFactor={0}
         onClose={dismissOverlay}
         animationConfigs={ANIMATION_CONFIG}
         handleComponent={SheetHandle}

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { MIN_HEIGHT, RADIUS, SPACE, TYPOGRAPHY } from '@/constants/theme';
 import { useColors } from '@/hooks/use-colors';
+import { useNativeAnnouncement } from '@/hooks/use-native-announcement';
 
 import { Column } from './flex';
 import { Text } from './text';
@@ -27,6 +28,7 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useNativeAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" variant="detail" color="destructive">

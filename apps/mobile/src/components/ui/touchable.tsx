@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { MIN_HEIGHT } from '@/constants/theme';
+import { getSpaceKeyProps } from '@/lib/space-key';
 import { runAction } from '@/lib/toast';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
@@ -27,12 +28,14 @@ export function Touchable({
   disabled,
   ...props
 }: TouchableProps): ReactNode {
+  const handlePress = (): void => void runAction(onPress);
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => runAction(onPress)}
+      onPress={handlePress}
+      {...getSpaceKeyProps(handlePress)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,5 +1,5 @@
-import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,7 +14,8 @@ export interface VirtualListProps<Item> {
   header?: ReactNode;
   emptyState?: ReactElement;
   maxWidth?: number;
-  ref?: Ref<LegendListRef>;
+  /** The item to show first. Changes after mounting are ignored. */
+  initialIndex?: number;
   onViewableItemsChanged?: LegendListProps<Item>['onViewableItemsChanged'];
 }
 
@@ -26,9 +27,12 @@ export function VirtualList<Item>({
   header,
   emptyState,
   maxWidth,
+  initialIndex = 0,
   ...props
 }: VirtualListProps<Item>): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
+  // Index 0 would scroll the header out of view.
+  const [initialScrollIndex] = useState(initialIndex > 0 ? initialIndex : undefined);
   const columnStyle = [styles.column, { maxWidth }];
 
   return (
@@ -39,6 +43,7 @@ export function VirtualList<Item>({
       // LegendList renders a mounted item again only when the item or extraData changes.
       extraData={renderItem}
       estimatedItemSize={estimatedItemHeight}
+      initialScrollIndex={initialScrollIndex}
       recycleItems
       maintainVisibleContentPosition={false}
       ListHeaderComponent={
@@ -48,6 +53,7 @@ export function VirtualList<Item>({
         </View>
       }
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
       contentContainerStyle={{ paddingBottom }}
       style={styles.list}
       {...props}

@@ -10,7 +10,8 @@ import axios, { type AxiosError, isAxiosError } from 'axios';
 import { appendJpeg } from './append-jpeg';
 
 function toBackendError({ code, response }: AxiosError): BackendError {
-  if (code === 'ETIMEDOUT') {
+  // Timeouts use an abort signal, because Android reports axios's `timeout` as a network error.
+  if (code === 'ERR_CANCELED') {
     return new BackendError({ code: 'timeout', message: 'The server took too long to answer.' });
   }
   if (!response) {
@@ -28,7 +29,7 @@ function toBackendError({ code, response }: AxiosError): BackendError {
 
 /** An empty `baseUrl` addresses the page's own origin on the web. */
 export function createHttpBackend(baseUrl: string): Backend {
-  const client = axios.create({ baseURL: baseUrl, transitional: { clarifyTimeoutError: true } });
+  const client = axios.create({ baseURL: baseUrl });
   client.interceptors.response.use(undefined, (error: unknown) => {
     throw isAxiosError(error) ? toBackendError(error) : error;
   });
@@ -40,13 +41,16 @@ export function createHttpBackend(baseUrl: string): Backend {
       if (correction) form.append('correction', JSON.stringify(correction));
       await appendJpeg(form, 'photo', uri);
 
-      // postForm sets the multipart content type, which Android requires.
-      const response = await client.postForm('/analyze', form, { timeout: ANALYZE_TIMEOUT_MS });
+      const response = await client.postForm('/analyze', form, {
+        signal: AbortSignal.timeout(ANALYZE_TIMEOUT_MS),
+      });
       return response.data;
     },
 
     async chat(payload) {
-      const response = await client.post('/chat', payload, { timeout: CHAT_TIMEOUT_MS });
+      const response = await client.post('/chat', payload, {
+        signal: AbortSignal.timeout(CHAT_TIMEOUT_MS),
+      });
       return response.data;
     },
   };
