@@ -1,3 +1,4 @@
+import type { BarcodeReader } from '@spinetick/server/barcode/barcode-reader';
 import { parseServerConfig, type ServerConfig } from '@spinetick/server/config';
 import { createOpenAiModel } from '@spinetick/server/model/openai-model';
 import { startServer } from '@spinetick/server/start-server';
@@ -21,11 +22,16 @@ export function getDefaultReply(request: ModelRequest): ModelReply {
 }
 
 /** Starts the real server, with a web build, in front of a scripted model server. */
-export async function startAppServers(buildName: BuildName, config: Partial<ServerConfig> = {}) {
+export async function startAppServers(
+  buildName: BuildName,
+  config: Partial<ServerConfig> = {},
+  barcodeReader?: BarcodeReader,
+) {
   const model = await startModelServer({ defaultReply: getDefaultReply });
   const server = await startServer({
     config: { ...parseServerConfig({ PORT: '0', LOG_LEVEL: 'silent' }), ...config },
     model: createOpenAiModel({ baseUrl: model.baseUrl, name: 'test-model', requestOptions: {} }),
+    barcodeReader,
     webRootDirectory: BUILD_DIRECTORIES[buildName],
   });
 

@@ -20,6 +20,9 @@ interface Fixtures {
 /** Chromium logs every HTTP error status and every request made while offline. */
 const NETWORK_LOG_PATTERN = /^Failed to load resource/;
 
+/** Searching a photo for a barcode takes about 0.4 s of CPU time; the server's tests cover it. */
+const NULL_BARCODE_READER = { readBarcode: async () => null, close: async () => undefined };
+
 /** Every journey also asserts a clean console, and that the app contacted only its own server. */
 export const test = baseTest.extend<Fixtures>({
   buildName: ['production', { option: true }],
@@ -27,7 +30,7 @@ export const test = baseTest.extend<Fixtures>({
   expectedErrorPattern: [null, { option: true }],
 
   servers: async ({ buildName, serverConfig }, provide) => {
-    const servers = await startAppServers(buildName, serverConfig);
+    const servers = await startAppServers(buildName, serverConfig, NULL_BARCODE_READER);
     await provide(servers);
     await servers.close();
   },

@@ -10,6 +10,7 @@ export function openSqliteConnection(path = ':memory:'): Sql & { database: Datab
     execAsync: async (source) => void database.exec(source),
     runAsync: async (source, parameters) => database.prepare(source).run(parameters),
     getAllAsync: async (source, parameters) => database.prepare(source).all(parameters) as never,
-    getFirstAsync: async (source, parameters) => (database.prepare(source).get(parameters) ?? null) as never,
+    getFirstAsync: async (source, parameters) =>
+      (database.prepare(source).get(parameters) ?? null) as never,
   };
 }
