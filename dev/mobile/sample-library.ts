@@ -4,10 +4,10 @@ import { Asset } from 'expo-asset';
 import { randomUUID } from 'expo-crypto';
 import { ImageManipulator } from 'expo-image-manipulator';
 
-import { createCollection, selectCollections } from '@/data/collections/collection-repository';
+import { createCollection, listCollections } from '@/data/collections/collection-repository';
 import { addToCollection } from '@/data/collections/memberships';
 import { upsertComics } from '@/data/comics/comic-repository';
-import { readDatabase, writeDatabase } from '@/data/database/database';
+import { writeDatabase } from '@/data/database/database';
 import { copyToDocument } from '@/data/files/document-files';
 import { createPhotoDraft } from '@/data/photos/photo-draft';
 import { withPhotoBatch } from '@/data/photos/photo-store';
@@ -58,7 +58,7 @@ function insertSampleComics(): Promise<DoneComic[]> {
 /** Adds every sample cover as a finished comic, in three collections. It counts no scan. */
 export async function loadSampleLibrary(): Promise<void> {
   const comics = await insertSampleComics();
-  const collections = await readDatabase(selectCollections);
+  const collections = await listCollections();
 
   for (const [name, isMember] of Object.entries(SAMPLE_COLLECTIONS)) {
     const existingId = collections.find((collection) => collection.name === name)?.id;

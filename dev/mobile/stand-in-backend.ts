@@ -42,7 +42,7 @@ export function setNextReply(reply: NextReply): void {
   nextReply = reply;
 }
 
-async function respond(
+async function resolveNextReply(
   callServer: () => Promise<unknown>,
   fixedResponses: Partial<Record<NextReply, unknown>>,
 ): Promise<unknown> {
@@ -61,12 +61,12 @@ async function respond(
 export function createStandInBackend(server: Backend): Backend {
   return {
     analyze: (photo) =>
-      respond(() => server.analyze(photo), {
+      resolveNextReply(() => server.analyze(photo), {
         validRecord: { ...FIXED_RECORD, currency: photo.currency },
         notComic: { notComic: true },
       }),
     chat: (payload) =>
-      respond(() => server.chat(payload), {
+      resolveNextReply(() => server.chat(payload), {
         validRecord: { text: 'This fixed answer comes from the dev controls.' },
       }),
   };

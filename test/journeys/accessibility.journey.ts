@@ -3,7 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { PHONE_VIEWPORT } from '../support/chromium';
 import { expect, test } from '../support/journey-fixtures';
 import { buildComic } from '../support/library-builder';
-import { tourScreens } from '../support/screen-tour';
+import { visitAllScreens } from '../support/visit-screens';
 
 const CONTROL_SELECTOR = 'button, input, [role=checkbox], [role=radio], [role=switch], [role=tab]';
 
@@ -38,7 +38,7 @@ for (const [colorScheme, viewport] of [
     test(`every screen is accessible in the ${colorScheme} theme`, async ({ app, page, model }) => {
       test.slow();
       const problems = [];
-      await tourScreens(app, model, async (screenName) => {
+      await visitAllScreens(app, model, async (screenName) => {
         const findings = [
           ...(await findSeriousViolations(page)),
           ...(await findSmallTargets(page)),

@@ -115,10 +115,10 @@ test.describe(() => {
 
   test('a render error gets a screen with a working Retry', async ({ app, page }) => {
     await app.launchWithLibrary({ comics: [buildComic()] });
-    await expect(app.getComicCards()).toBeVisible();
+    await expect(app.getStats()).toBeVisible();
     const toFixed = await page.evaluateHandle(() => Number.prototype.toFixed);
     await page.evaluate(() => Reflect.set(Number.prototype, 'toFixed', undefined));
-    await app.getComicCards().click();
+    await page.setViewportSize({ width: 834, height: 1112 });
     await expect(app.getHeading('Something went wrong')).toBeVisible();
 
     await toFixed.evaluate((original) => Reflect.set(Number.prototype, 'toFixed', original));

@@ -25,9 +25,16 @@ describe('the rate limit', () => {
     return postQuestion(server, {}, { headers });
   }
 
-  it('counts scans and questions together, and refuses with Retry-After', async () => {
+  it('counts scans and questions together', async () => {
     const server = await startTestServer({ config: { rateLimitPerMinute: 1 } });
     await postQuestion(server);
+
+    expect((await postPhoto(server)).status).toBe(429);
+  });
+
+  it('refuses with Retry-After', async () => {
+    const server = await startTestServer({ config: { rateLimitPerMinute: 1 } });
+    await postPhoto(server);
 
     expect(await postPhoto(server)).toMatchObject({
       status: 429,

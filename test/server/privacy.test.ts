@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { PHOTO, READING } from './fixtures';
-import { ANSWER, ENDPOINTS, fetchJson, postPhoto, postQuestion, startTestServer } from './harness';
+import {
+  ANSWER,
+  createForm,
+  ENDPOINTS,
+  fetchJson,
+  postPhoto,
+  postQuestion,
+  startTestServer,
+} from './harness';
 
 const PRIVATE_TEXT = 'private-text';
 
@@ -75,4 +83,12 @@ describe.each(ENDPOINTS)('a failure of $path', ({ sendRequest }) => {
     expect(response).toMatchObject({ status: 500, body: { code: 'internal_error' } });
     expect(JSON.stringify(response) + server.getLog()).not.toContain(PRIVATE_TEXT);
   });
+});
+
+it('forbids caching an analysis', async () => {
+  const server = await startTestServer();
+
+  const response = await fetch(`${server.url}/analyze`, { method: 'POST', body: createForm() });
+
+  expect(response.headers.get('cache-control')).toBe('no-store');
 });

@@ -8,6 +8,7 @@ export * from './editing/current-details';
 export * from './editing/estimate-staleness';
 export * from './editing/parse-amount';
 export * from './editing/parse-cover-date';
+export * from './editing/reestimate';
 export * from './library/collection-names';
 export * from './library/format-count';
 export * from './library/run-gaps';

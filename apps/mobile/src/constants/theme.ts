@@ -50,8 +50,6 @@ const DARK_COLORS: Colors = {
 
 export const COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
-export type ColorScheme = keyof typeof COLORS;
-
 /** Foreground and background pairs. Each has a contrast ratio of at least 4.5 in both schemes. */
 export const TONES = {
   neutral: { foreground: 'text', background: 'control' },

@@ -5,12 +5,14 @@ import { AppState } from 'react-native';
 import { connectDatabase, NewerDatabaseError, writeDatabase } from './database/database';
 import { acquireInstanceLock } from './database/instance-lock';
 import { clearTemporaryFiles } from './files/temporary-files';
+import { runPendingCleanup } from './photos/cleanup-markers';
 import { deleteUnreferencedPhotos } from './photos/photo-store';
 import { startScanQueue } from './scans/scan-queue';
 import { checkPremium, loadEntitlement } from './stores/entitlement';
 import { loadExportHistory } from './stores/export-history';
 import { watchNetwork } from './stores/network';
 import { loadSettings } from './stores/settings';
+import { clearStagedRows } from './transfer/import-staging';
 
 export type StartupFailure = 'openElsewhere' | 'newerDatabase' | 'unreadableDatabase';
 
@@ -21,8 +23,7 @@ function recoverInterruptedWork(): Promise<void> {
   return writeDatabase([], (sql) =>
     sql.execAsync(`
       UPDATE comics SET status = 'pending' WHERE status = 'analyzing';
-      UPDATE chatMessages SET state = 'failed' WHERE state = 'sending';
-      DELETE FROM stagedRows;`),
+      UPDATE chatMessages SET state = 'failed' WHERE state = 'sending';`),
   );
 }
 
@@ -31,9 +32,9 @@ async function startBackgroundWork(): Promise<void> {
   AppState.addEventListener('change', (state) => {
     if (state === 'active') void checkPremium();
   });
+  runPendingCleanup(deleteUnreferencedPhotos).catch(console.error);
   await Promise.allSettled([watchNetwork(), checkPremium(), clearTemporaryFiles()]);
   startScanQueue();
-  await deleteUnreferencedPhotos();
 }
 
 /** Opens the stores and the database, and reports the outcome in `startupStatus$`. */
@@ -55,6 +56,8 @@ export async function openLibrary(): Promise<void> {
     );
     return;
   }
+  // A killed import may have filled the disk. The library must open then, to delete its photos.
+  await clearStagedRows().catch(console.error);
   startupStatus$.set('ready');
-  await startBackgroundWork().catch(console.error);
+  await startBackgroundWork();
 }

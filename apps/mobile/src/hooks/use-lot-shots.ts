@@ -22,6 +22,8 @@ export interface LotShots {
   /** Queues the photos without a crop step, and returns before they are stored. */
   addShots: (photos: CapturedPhoto[]) => void;
   undoLastShot: () => Promise<void>;
+  /** Starts the numbering again. The comics of earlier shots stay. */
+  clearShots: () => void;
 }
 
 async function saveShot({ source, crop }: CapturedPhoto, options: ScanOptions): Shot {
@@ -50,5 +52,5 @@ export function useLotShots(collectionId: string | undefined): LotShots {
     postToast(`Shot ${shots.length} undone`);
   }
 
-  return { shots, addShots, undoLastShot };
+  return { shots, addShots, undoLastShot, clearShots: () => setShots([]) };
 }

@@ -8,6 +8,7 @@ import {
   moveCropCorner,
   rotateCrop,
   toPixelRect,
+  trimCrop,
 } from './crop';
 
 test('the frame maps to the photo with a margin on each side', () => {
@@ -52,4 +53,8 @@ test('any drags leave a non-empty crop inside the image', () => {
       expect(y + height).toBeLessThanOrEqual(4031);
     }),
   );
+});
+
+test('trimming moves all four edges inward', () => {
+  expect(trimCrop(FULL_CROP)).toEqual({ left: 0.025, top: 0.025, right: 0.975, bottom: 0.975 });
 });

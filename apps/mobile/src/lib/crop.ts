@@ -23,6 +23,7 @@ export const CROP_CORNERS: CropCorner[] = [
 ];
 
 const MIN_CROP_FRACTION = 0.15;
+const TRIM_FRACTION = 0.025;
 
 /** Added to each side of the guide frame, because grading needs the comic's edges and corners. */
 const FRAME_MARGIN_FRACTION = 0.06;
@@ -66,6 +67,22 @@ export function moveCropCorner(
   };
   const { horizontal, vertical } = corner;
   return { ...crop, [horizontal]: movedEdges[horizontal], [vertical]: movedEdges[vertical] };
+}
+
+/** Moves every edge inward by one step. It crops without dragging, for keyboards and screen readers. */
+export function trimCrop(crop: Crop): Crop {
+  const topLeftMoved = moveCropCorner(
+    crop,
+    { vertical: 'top', horizontal: 'left' },
+    TRIM_FRACTION,
+    TRIM_FRACTION,
+  );
+  return moveCropCorner(
+    topLeftMoved,
+    { vertical: 'bottom', horizontal: 'right' },
+    -TRIM_FRACTION,
+    -TRIM_FRACTION,
+  );
 }
 
 /** Converts `crop` to whole pixels that lie inside an image of `size`. */

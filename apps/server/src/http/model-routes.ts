@@ -57,6 +57,11 @@ export const modelRoutes: FastifyPluginAsyncZod<ModelRouteOptions> = async (app,
   });
   app.decorateRequest('deadlineSignal');
 
+  // A cached response would outlive "Delete all data" in the phone's HTTP cache.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+
   // `onRequest` hooks run before the body is read, so a refused upload is never buffered.
   app.addHook('onRequest', app.rateLimit());
   app.addHook('onRequest', async (_request, reply) => admissionControl.admitRequest(reply.raw));

@@ -1,7 +1,7 @@
 import { buildComic, buildMessage, buildUnconfirmedComic } from '@test-support/library-builder';
 import { expect, test } from 'vitest';
 
-import { applyOriginalityAnswer } from '../editing/comic-edits';
+import { applyEdits, applyOriginalityAnswer } from '../editing/comic-edits';
 import { buildChatRequest } from './chat-request';
 
 test('only sent messages are included', () => {
@@ -27,4 +27,9 @@ test('the user’s originality answer replaces the verdict', () => {
     originality: 'reprint',
     ifOriginal: null,
   });
+});
+
+test('the expert is told that a value is out of date', () => {
+  const comic = applyEdits(buildComic(), { issueNumber: '13' });
+  expect(buildChatRequest(comic, [], 'Why?').comic.details.valueNotes).toMatch(/out of date/);
 });

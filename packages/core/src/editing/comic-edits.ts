@@ -1,12 +1,6 @@
 import { COVER_DATE_PATTERN } from '../rules/cover-date';
 import { isKeyFeature, type Feature } from '../rules/features';
-import {
-  type Analysis,
-  type Appraisal,
-  type Correction,
-  normalizeAppraisal,
-  type OriginalityAnswer,
-} from '../schemas/analysis';
+import { type Appraisal, normalizeAppraisal, type OriginalityAnswer } from '../schemas/analysis';
 import type { Alternative } from '../schemas/analysis-details';
 import type { DoneComic, EditableField } from '../schemas/comic';
 import { estimateRangeAtGrade, hasTypedValue } from './comic-value';
@@ -16,14 +10,18 @@ type CorrectableField = Exclude<EditableField, 'value'>;
 /** The fields that the user can edit. */
 export type ComicFields = Pick<Appraisal, CorrectableField | 'valueLow' | 'valueHigh'>;
 
+function removeKeyFeatures(features: Feature[]): Feature[] {
+  return features.filter((feature) => !isKeyFeature(feature));
+}
+
 function deriveFeatures(comic: DoneComic): Feature[] {
   if (comic.editedFields.includes('features')) return comic.features;
   if (comic.originalityAnswer !== 'reprint') return comic.estimate.features;
-  return comic.estimate.features.filter((feature) => !isKeyFeature(feature));
+  return removeKeyFeatures(comic.estimate.features);
 }
 
 /** Recomputes every field that follows from the estimate, the grade and the originality answer. */
-function deriveFields(comic: DoneComic): DoneComic {
+export function deriveFields(comic: DoneComic): DoneComic {
   const features = deriveFeatures(comic);
   if (hasTypedValue(comic)) return normalizeAppraisal({ ...comic, features });
 
@@ -59,46 +57,17 @@ export function applyOriginalityAnswer(
   comic: DoneComic,
   originalityAnswer: OriginalityAnswer | null,
 ): DoneComic {
-  return deriveFields({ ...comic, originalityAnswer });
+  // Typed features lose their key flags with the answer "reprint", and regain them after it.
+  const restoredKeys =
+    comic.originalityAnswer === 'reprint' ? comic.estimate.features.filter(isKeyFeature) : [];
+  const features =
+    originalityAnswer === 'reprint'
+      ? removeKeyFeatures(comic.features)
+      : [...new Set([...restoredKeys, ...comic.features])];
+  return deriveFields({ ...comic, originalityAnswer, features });
 }
 
 export function clearTypedValue(comic: DoneComic): DoneComic {
   const editedFields = comic.editedFields.filter((field) => field !== 'value');
   return deriveFields({ ...comic, editedFields });
-}
-
-function getTypedFields(comic: DoneComic): Partial<Pick<Appraisal, CorrectableField>> {
-  const fields = comic.editedFields.filter((field) => field !== 'value');
-  return Object.fromEntries(fields.map((field) => [field, comic[field]]));
-}
-
-/** Series and issue are always included, so that a re-estimate cannot turn into another comic. */
-export function getCorrection(comic: DoneComic): Correction {
-  const { series, issueNumber } = comic;
-  return {
-    series,
-    issueNumber,
-    ...getTypedFields(comic),
-    originalityAnswer: comic.originalityAnswer ?? undefined,
-  };
-}
-
-/** Replaces the estimate with `analysis` and keeps every field that the user typed. */
-export function applyReestimate(
-  comic: DoneComic,
-  analysis: Analysis,
-  estimatedAt: string,
-): DoneComic {
-  const { details = null, ...estimate } = normalizeAppraisal(analysis);
-  return deriveFields({
-    ...comic,
-    ...estimate,
-    ...getTypedFields(comic),
-    valueLow: comic.valueLow,
-    valueHigh: comic.valueHigh,
-    currency: comic.currency,
-    details,
-    estimate,
-    estimatedAt,
-  });
 }

@@ -4,7 +4,7 @@ import { getMidpoint, getValueRange, type ValueRange } from '../rules/value-rang
 import type { OriginalityAnswer } from '../schemas/analysis';
 import type { Originality } from '../schemas/analysis-details';
 import type { DoneComic } from '../schemas/comic';
-import { getReprintRange } from '../valuation/value-thresholds';
+import { priceAsReprint } from '../valuation/value-thresholds';
 import { repriceRange } from '../valuation/value-curve';
 
 export interface GradeValue {
@@ -15,7 +15,8 @@ export interface GradeValue {
 const CURVE_POINT_COUNT = 7;
 const MAX_SLABBED_CURVE_GRADE = 9.8;
 
-function getVerdict(comic: DoneComic): Originality {
+/** Returns the backend's verdict on originality, whatever the user answered. */
+export function getVerdict(comic: DoneComic): Originality {
   return comic.details?.originality ?? 'no_reprint_signs';
 }
 
@@ -38,7 +39,7 @@ export function getAnsweredRange(comic: DoneComic): ValueRange | null {
     return comic.details?.ifOriginal ?? null;
   }
   if (comic.originalityAnswer === 'reprint' && isPricedAsOriginal) {
-    return getReprintRange(comic.estimate.currency);
+    return priceAsReprint(getValueRange(comic.estimate), comic.estimate.currency);
   }
   return getValueRange(comic.estimate);
 }

@@ -4,7 +4,7 @@ export interface IssueGap {
   last: number;
 }
 
-/** Numbers above this are stunts, such as #1,000,000, and belong to no run. */
+/** Numbers above this are outliers, such as #1,000,000, and belong to no run. */
 const MAX_RUN_ISSUE_NUMBER = 5000;
 
 /** Returns the whole issue numbers missing between the lowest and highest of `issueRanks`. */

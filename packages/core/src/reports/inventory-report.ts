@@ -23,6 +23,9 @@ export interface Inventory {
   thumbnails: ReadonlyMap<string, string>;
 }
 
+/** The print engine takes one HTML string, so only the most valuable comics get a thumbnail. */
+export const MAX_INVENTORY_THUMBNAIL_COUNT = 500;
+
 const STYLES = `
   @page { margin: 16mm; }
   body { margin: 0; font: 13px/1.45 system-ui, sans-serif; color: #0b0b0d; }
@@ -69,6 +72,10 @@ function renderRow(comic: DoneComic, thumbnail: string | undefined): string {
 function renderHeader({ title, createdAt, stats }: Inventory): string {
   const midpoint = formatMoney(stats.totalMidpoint, stats.currency);
   const range = formatValueRange(stats.total, stats.currency);
+  const notes = describeOmissions(stats);
+  if (stats.doneCount > MAX_INVENTORY_THUMBNAIL_COUNT) {
+    notes.push(`Covers are shown for the ${MAX_INVENTORY_THUMBNAIL_COUNT} most valuable comics`);
+  }
   return [
     renderParagraph(`Spinetick inventory · ${format(createdAt, 'd MMMM yyyy')}`, 'muted'),
     `<h1>${escapeHtml(title)}</h1>`,
@@ -76,7 +83,7 @@ function renderHeader({ title, createdAt, stats }: Inventory): string {
     renderParagraph(
       `${formatCount(stats.comicCount, 'comic')} · average grade ${formatAverageGrade(stats)}`,
     ),
-    ...describeOmissions(stats).map((note) => renderParagraph(note, 'remark')),
+    ...notes.map((note) => renderParagraph(note, 'remark')),
     renderParagraph(`${ESTIMATE_DISCLAIMER} ${INDEPENDENCE_STATEMENT}`, 'muted'),
   ].join('');
 }

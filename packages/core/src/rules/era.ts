@@ -12,10 +12,12 @@ export const ERA_NAMES: Record<Era, string> = {
   modern: 'Modern',
 };
 
+export const LAST_SILVER_AGE_YEAR = 1969;
+
 export function getEra(coverDate: string): Era {
   const year = getCoverYear(coverDate);
   if (year <= 1955) return 'golden';
-  if (year <= 1969) return 'silver';
+  if (year <= LAST_SILVER_AGE_YEAR) return 'silver';
   if (year <= 1983) return 'bronze';
   if (year <= 1991) return 'copper';
   return 'modern';

@@ -1,6 +1,6 @@
 export const FEATURES = [
-  'key_issue',
   'first_appearance',
+  'key_issue',
   'newsstand',
   'direct',
   'price_variant',

@@ -1,4 +1,10 @@
+import { getIssueKey } from './issue-number';
 import { foldText } from './text-folding';
+
+export interface IssueIdentity {
+  series: string;
+  issueNumber: string;
+}
 
 const LEADING_ARTICLE = /^\s*the\s+/i;
 const COMPANY_WORDS =
@@ -14,6 +20,13 @@ export function getPublisherKey(publisher: string): string {
   return foldText(publisher.replace(COMPANY_WORDS, '')) || foldText(publisher);
 }
 
-export function formatComicName(comic: { series: string; issueNumber: string }): string {
+export function formatComicName(comic: IssueIdentity): string {
   return `${comic.series} #${comic.issueNumber}`;
+}
+
+export function isSameIssue(first: IssueIdentity, second: IssueIdentity): boolean {
+  return (
+    getSeriesKey(first.series) === getSeriesKey(second.series) &&
+    getIssueKey(first.issueNumber) === getIssueKey(second.issueNumber)
+  );
 }

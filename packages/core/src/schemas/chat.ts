@@ -32,4 +32,3 @@ export const chatResponseSchema = chatTurnSchema.pick({ text: true });
 
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
 export type ChatRequest = z.infer<typeof chatRequestSchema>;
-export type ChatResponse = z.infer<typeof chatResponseSchema>;

@@ -1,3 +1,4 @@
+import { LAST_SILVER_AGE_YEAR } from '../rules/era';
 import { MAX_AMOUNT } from '../rules/money';
 import type { ValueRange } from '../rules/value-range';
 import { roundFigure } from './round-figure';
@@ -19,7 +20,6 @@ const GROWTH_RATES = {
 
 /** Replaces the `lower` rate after the Silver Age. It is an estimate; see docs/accuracy.md. */
 const LATER_ERA_LOWER_RATE = 1.15;
-const LAST_SILVER_AGE_YEAR = 1969;
 
 function getGrowthRate(grade: number, { coverYear, isSlabbed }: ValuationContext): number {
   const rates = isSlabbed ? GROWTH_RATES.slabbed : GROWTH_RATES.raw;

@@ -42,3 +42,10 @@ export function getBulkPrice(currency: string): number {
   const newComicPrice = NEW_COMIC_PRICES[currency];
   return newComicPrice === undefined ? 1 : roundFigure(newComicPrice * PRICE_MULTIPLES.bulk);
 }
+
+/** Returns the range of a reprint, which is never worth more than its original at `originalRange`. */
+export function priceAsReprint(originalRange: ValueRange, currency: string): ValueRange | null {
+  const reprintRange = getReprintRange(currency);
+  if (reprintRange === null) return null;
+  return getMidpoint(originalRange) < getMidpoint(reprintRange) ? originalRange : reprintRange;
+}

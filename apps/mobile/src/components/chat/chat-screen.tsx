@@ -40,18 +40,18 @@ function Conversation({ comic, chat }: ComicProps & { chat: Chat }): ReactNode {
     messages.map((message) => message.text),
   );
 
-  async function sendIfAllowed(text: string, messageId?: string): Promise<void> {
-    function sendNow(): Promise<void> {
+  async function sendQuestionIfAllowed(text: string, messageId?: string): Promise<void> {
+    function sendText(): Promise<void> {
       setDraft((currentDraft) => (currentDraft.trim() === text ? '' : currentDraft));
       return sendQuestion(comic, text, messageId);
     }
-    if (await checkQuestionAccess(comic.id)) await sendNow();
-    else openPaywall(sendNow);
+    if (await checkQuestionAccess(comic.id)) await sendText();
+    else openPaywall(sendText);
   }
 
   function askQuestion(text: string, messageId?: string): Promise<void> {
     setIsSubmitting(true);
-    return sendIfAllowed(text, messageId).finally(() => setIsSubmitting(false));
+    return sendQuestionIfAllowed(text, messageId).finally(() => setIsSubmitting(false));
   }
 
   function scrollToLatestMessage(): void {

@@ -46,7 +46,10 @@ function CoverStack({ comics }: { comics: ComicSummary[] }): ReactNode {
 }
 
 function describeContents(stats: Stats): string {
-  const parts = [formatCount(stats.comicCount, 'comic'), `avg grade ${formatAverageGrade(stats)}`];
+  const parts = [
+    formatCount(stats.comicCount, 'comic'),
+    `avg\u00a0grade\u00a0${formatAverageGrade(stats)}`,
+  ];
   if (stats.excludedCount > 0) parts.push(`excluded (${stats.excludedCount})`);
   return parts.join(' · ');
 }

@@ -14,6 +14,7 @@ import { SORT_NAMES } from '@/components/library/sort-names';
 import { openScanner } from '@/components/scan/open-scanner';
 import { RejectedScansNotice } from '@/components/scan/rejected-scans-notice';
 import { ScanProgress } from '@/components/scan/scan-progress';
+import { UnsavedScansNotice } from '@/components/scan/unsaved-scans-notice';
 import { StatsPanel } from '@/components/stats/stats-panel';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipScroller } from '@/components/ui/chip';
@@ -77,6 +78,7 @@ function CollectionSummary({
       <StatsPanel list={list} title={name} />
       {list && <OfferPanel collection={collection} stats={list.stats} />}
       {list && <ScanProgress list={list} />}
+      <UnsavedScansNotice />
       <RejectedScansNotice />
       <Row wrap gap="sm" style={styles.actions}>
         <Button grow label="Scan into" icon={ScanLine} onPress={() => openScanner(id)} />

@@ -1,3 +1,4 @@
+import type { IssueIdentity } from '@spinetick/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import type { TextVariant } from '@/constants/theme';
 
 interface ComicNameProps {
-  comic: { series: string; issueNumber: string };
+  comic: IssueIdentity;
   variant: TextVariant;
 }
 

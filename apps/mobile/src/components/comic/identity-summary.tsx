@@ -2,7 +2,7 @@ import {
   type ConfidenceLevel,
   ERA_NAMES,
   FEATURE_NAMES,
-  FEATURES,
+  type Feature,
   formatComicName,
   formatCoverDate,
   getConfidenceLevel,
@@ -36,28 +36,47 @@ function ConfidenceTag({ confidence }: { confidence: number }): ReactNode {
   return <Tag {...tag} text={`${tag.text} · ${percent}%`} />;
 }
 
-export function IdentitySummary({
+/** Short tags go first, so that they share a line with the era's. */
+function compareNameLengths(first: Feature, second: Feature): number {
+  return FEATURE_NAMES[first].length - FEATURE_NAMES[second].length;
+}
+
+/** A longer name is set in smaller type. */
+const MAX_LARGE_NAME_LENGTH = 40;
+
+export function IdentityHeading({
   comic,
-  titleVariant,
-}: ComicProps & { titleVariant: TextVariant }): ReactNode {
+  variant,
+}: ComicProps & { variant: TextVariant }): ReactNode {
+  const name = formatComicName(comic);
+  return (
+    <Column gap="xs">
+      <Text
+        role="heading"
+        aria-level={2}
+        variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : variant}
+      >
+        {name}
+      </Text>
+      <Text variant="detail" color="muted">
+        {`${comic.publisher} · ${formatCoverDate(comic.coverDate)}`}
+      </Text>
+    </Column>
+  );
+}
+
+/** Confidence, era and features, and why the comic is a key. */
+export function IdentityTags({ comic }: ComicProps): ReactNode {
   const keyNote = getCurrentDetails(comic)?.keyNote;
   const originality = getOriginality(comic);
 
   return (
     <Column gap="sm">
-      <Column gap="xs">
-        <Text role="heading" aria-level={2} variant={titleVariant}>
-          {formatComicName(comic)}
-        </Text>
-        <Text variant="detail" color="muted">
-          {`${comic.publisher} · ${formatCoverDate(comic.coverDate)}`}
-        </Text>
-      </Column>
       <Row wrap gap="xs">
         <ConfidenceTag confidence={comic.confidence} />
         <Tag text={`${ERA_NAMES[comic.era]} Age`} tone="accent" />
         {originality === 'reprint' && <Tag text="Reprint" tone="caution" />}
-        {FEATURES.filter((feature) => comic.features.includes(feature)).map((feature) => (
+        {[...comic.features].sort(compareNameLengths).map((feature) => (
           <Tag
             key={feature}
             text={FEATURE_NAMES[feature]}

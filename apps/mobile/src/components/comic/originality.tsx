@@ -33,7 +33,7 @@ function saveAnswer(comicId: string, answer: OriginalityAnswer | null): Promise<
   return updateDoneComic(comicId, (comic) => applyOriginalityAnswer(comic, answer));
 }
 
-async function answerQuestion(comic: DoneComic, answer: OriginalityAnswer | null): Promise<void> {
+async function submitAnswer(comic: DoneComic, answer: OriginalityAnswer | null): Promise<void> {
   await saveAnswer(comic.id, answer);
   closeOverlay();
   postToast(answer === null ? 'Answer cleared' : `Marked as ${answer}`, {
@@ -72,14 +72,14 @@ function OriginalityChecklist({ comic }: ComicProps): ReactNode {
           label="It’s an original"
           tone="inverse"
           size="small"
-          onPress={() => answerQuestion(comic, 'original')}
+          onPress={() => submitAnswer(comic, 'original')}
         />
         <Button
           grow
           label="It’s a reprint"
           tone="inverse"
           size="small"
-          onPress={() => answerQuestion(comic, 'reprint')}
+          onPress={() => submitAnswer(comic, 'reprint')}
         />
       </Row>
       {comic.originalityAnswer !== null && (
@@ -87,7 +87,7 @@ function OriginalityChecklist({ comic }: ComicProps): ReactNode {
           label="Clear my answer"
           tone="link"
           size="small"
-          onPress={() => answerQuestion(comic, null)}
+          onPress={() => submitAnswer(comic, null)}
         />
       )}
     </Column>

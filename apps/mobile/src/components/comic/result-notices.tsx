@@ -1,12 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import {
-  type Alternative,
-  applyAlternative,
   clearTypedValue,
-  type DoneComic,
-  formatComicName,
-  getConfidenceLevel,
-  hasIdentityChanged,
   hasTypedValue,
   isIdentityUncertain,
   isValueOutdated,
@@ -16,13 +10,10 @@ import Coins from 'lucide-react-native/icons/coins';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 
-import { ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
-import { RowGroup } from '@/components/ui/row-group';
 import { queryOtherCopyIds, updateDoneComic } from '@/data/comics/comic-repository';
 import { reestimateComic } from '@/data/comics/reestimate-comic';
 import { settings$ } from '@/data/stores/settings';
@@ -44,36 +35,6 @@ export function IdentityWarning({ comic }: ComicProps): ReactNode {
         { label: 'Check the fields', onPress: () => router.push(`/comic/${comic.id}/edit`) },
       ]}
     />
-  );
-}
-
-async function chooseAlternative(comic: DoneComic, alternative: Alternative): Promise<void> {
-  await updateDoneComic(comic.id, (storedComic) => applyAlternative(storedComic, alternative));
-  postToast(`Changed to ${formatComicName(alternative)}`, {
-    label: 'Undo',
-    onPress: () => updateDoneComic(comic.id, () => comic),
-  });
-}
-
-/** Other comics that the cover could be. They are hidden once the user has changed the identity. */
-export function RunnersUp({ comic }: ComicProps): ReactNode {
-  const alternatives = comic.details?.alternatives ?? [];
-  if (alternatives.length === 0 || hasIdentityChanged(comic)) return null;
-
-  return (
-    <RowGroup
-      title={getConfidenceLevel(comic.confidence) === 'high' ? 'Less likely' : 'It could also be'}
-    >
-      {alternatives.map((alternative, index) => (
-        <ListRow
-          key={index}
-          icon={Repeat}
-          label={formatComicName(alternative)}
-          detail={alternative.year?.toString()}
-          onPress={() => chooseAlternative(comic, alternative)}
-        />
-      ))}
-    </RowGroup>
   );
 }
 

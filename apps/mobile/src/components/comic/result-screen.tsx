@@ -20,9 +20,10 @@ import { ComicPhoto } from './comic-photo';
 import { DefectList } from './defect-list';
 import type { ComicProps } from './done-comic-loader';
 import { GradeExplanation } from './grade-explanation';
-import { IdentitySummary } from './identity-summary';
+import { IdentityHeading, IdentityTags } from './identity-summary';
 import { OriginalityNotice, OriginalityQuestion } from './originality';
-import { IdentityWarning, OtherCopiesNotice, RunnersUp, ValueNotice } from './result-notices';
+import { IdentityWarning, OtherCopiesNotice, ValueNotice } from './result-notices';
+import { RunnersUp } from './runners-up';
 import { ValueBlock } from './value-block';
 import { ValueByGrade } from './value-by-grade';
 
@@ -30,6 +31,9 @@ const MAX_RESULT_WIDTH = 1120;
 
 /** Below this width, at the default text size, the identity wraps under the photo. */
 const MIN_IDENTITY_WIDTH = 150;
+
+/** In a narrower window, the tags do not fit beside the photo. */
+const MIN_TAGS_WINDOW_WIDTH = 375;
 
 /** The grade and the value, with what the user can do about them. */
 function Appraisal({ comic }: ComicProps): ReactNode {
@@ -61,17 +65,21 @@ function Evidence({ comic }: ComicProps): ReactNode {
 }
 
 function OneColumnResult({ comic }: ComicProps): ReactNode {
-  const flexBasis = MIN_IDENTITY_WIDTH * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = MIN_IDENTITY_WIDTH * fontScale;
+  const areTagsBesidePhoto = width >= MIN_TAGS_WINDOW_WIDTH * fontScale;
   const hasDefects = Boolean(comic.details?.defects.length);
 
   return (
     <>
       <Row wrap gap="md" align="flex-start">
         <ComicPhoto comic={comic} style={styles.identityPhoto} />
-        <View style={[styles.besidePhoto, { flexBasis }]}>
-          <IdentitySummary comic={comic} titleVariant="figure" />
-        </View>
+        <Column gap="sm" style={[styles.besidePhoto, { flexBasis }]}>
+          <IdentityHeading comic={comic} variant="figure" />
+          {areTagsBesidePhoto && <IdentityTags comic={comic} />}
+        </Column>
       </Row>
+      {!areTagsBesidePhoto && <IdentityTags comic={comic} />}
       <Appraisal comic={comic} />
       <Section title="Condition">
         {hasDefects && (
@@ -100,7 +108,8 @@ function TwoColumnResult({ comic }: ComicProps): ReactNode {
         </Section>
       </Column>
       <Column fill gap="lg">
-        <IdentitySummary comic={comic} titleVariant="display" />
+        <IdentityHeading comic={comic} variant="display" />
+        <IdentityTags comic={comic} />
         <Appraisal comic={comic} />
         <Evidence comic={comic} />
       </Column>

@@ -27,16 +27,20 @@ export function EditScreen({ comic }: ComicProps): ReactNode {
   const {
     control,
     handleSubmit,
-    formState: { isDirty, isSubmitSuccessful },
+    formState: { dirtyFields, isDirty, isSubmitSuccessful },
   } = useForm({
     defaultValues: getComicFormValues(comic),
     resolver: zodResolver(createComicFormSchema(comic)),
     mode: 'onTouched',
   });
 
-  const saveEdits = handleSubmit((fields) =>
-    updateDoneComic(comic.id, (storedComic) => applyEdits(storedComic, fields)),
-  );
+  // Only changed fields are saved, because a re-estimate may have updated the others meanwhile.
+  const saveEdits = handleSubmit((fields) => {
+    const edits = Object.fromEntries(
+      Object.entries(fields).filter(([name]) => name in dirtyFields),
+    );
+    return updateDoneComic(comic.id, (storedComic) => applyEdits(storedComic, edits));
+  });
 
   usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
     confirmAction('Discard your changes?', 'They haven’t been saved.', {

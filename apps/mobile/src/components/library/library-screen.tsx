@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 
 import { RejectedScansNotice } from '@/components/scan/rejected-scans-notice';
 import { ScanProgress } from '@/components/scan/scan-progress';
+import { UnsavedScansNotice } from '@/components/scan/unsaved-scans-notice';
 import { TabHeader } from '@/components/shell/tab-header';
 import { StatsPanel } from '@/components/stats/stats-panel';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -87,6 +88,7 @@ function LibraryBrowser(): ReactNode {
             {list && list.stats.comicCount - list.stats.doneCount > 1 && (
               <ScanProgress list={list} />
             )}
+            <UnsavedScansNotice />
             <RejectedScansNotice />
 
             {!isSearchInBar && searchInput}
@@ -115,6 +117,7 @@ export function LibraryScreen(): ReactNode {
       {hasComics ? <LibraryBrowser /> : <TabHeader title="Library" />}
       {hasComics === false && (
         <ScreenBody>
+          <UnsavedScansNotice />
           <RejectedScansNotice />
           <EmptyLibrary />
         </ScreenBody>

@@ -1,17 +1,21 @@
 import type { Rotation } from '@spinetick/core';
 import { router } from 'expo-router';
 import Maximize from 'lucide-react-native/icons/maximize';
+import Minimize from 'lucide-react-native/icons/minimize';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { CaptionedButton } from '@/components/ui/captioned-button';
 import { Row } from '@/components/ui/flex';
 import { Header } from '@/components/ui/header';
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
 import type { PhotoDraft } from '@/data/photos/photo-draft';
 import { enqueueScan } from '@/data/scans/scan-intake';
 import { useAndroidBack } from '@/hooks/use-android-back';
-import { FULL_CROP, moveCropCorner, rotateCrop } from '@/lib/crop';
+import { FULL_CROP, moveCropCorner, rotateCrop, trimCrop } from '@/lib/crop';
 
 import { CaptureLayout } from './capture-layout';
 import { CropEditor } from './crop-editor';
@@ -41,14 +45,19 @@ export function CropStep({ initialDraft, onRetake }: CropStepProps): ReactNode {
 
   const controls = (
     <>
-      <Row wrap gap="sm" justify="center">
-        <Button label="Rotate" icon={RotateCw} tone="link" size="small" onPress={rotatePhoto} />
-        <Button
+      <Row align="flex-start" style={styles.tools}>
+        <CaptionedButton label="Rotate" icon={RotateCw} onPress={rotatePhoto} style={styles.tool} />
+        <CaptionedButton
+          label="Trim edges"
+          icon={Minimize}
+          onPress={() => setCrop(trimCrop)}
+          style={styles.tool}
+        />
+        <CaptionedButton
           label="Whole photo"
           icon={Maximize}
-          tone="link"
-          size="small"
           onPress={() => setCrop(FULL_CROP)}
+          style={styles.tool}
         />
       </Row>
       <Row wrap gap="sm">
@@ -60,7 +69,7 @@ export function CropStep({ initialDraft, onRetake }: CropStepProps): ReactNode {
 
   return (
     <>
-      <Header title="Check the photo" exitLabel="Close" />
+      <Header title="Check the photo" onExit={onRetake} />
       <CaptureLayout controls={controls}>
         <Text variant="caption" color="muted" align="center">
           Drag the corners. Keep every edge of the comic in.
@@ -75,3 +84,8 @@ export function CropStep({ initialDraft, onRetake }: CropStepProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { marginBottom: SPACE.sm },
+  tool: { flex: 1 },
+});

@@ -1,4 +1,3 @@
-import { formatCount } from '@spinetick/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -8,7 +7,6 @@ import { createPhotoDraft, type PhotoDraft } from '@/data/photos/photo-draft';
 import { useCollection } from '@/hooks/use-collection';
 import { type CapturedPhoto, useLotShots } from '@/hooks/use-lot-shots';
 import { navigateToTab } from '@/lib/navigation';
-import { postToast } from '@/lib/toast';
 
 import { CameraStep } from './camera-step';
 import { CropStep } from './crop-step';
@@ -23,12 +21,16 @@ export function ScanScreen(): ReactNode {
     if (collection) {
       lot.addShots(photos);
     } else if (photos.length > 1) {
-      postToast(`${formatCount(photos.length, 'photo')} queued`);
       lot.addShots(photos);
       navigateToTab('/');
     } else if (firstPhoto) {
       setDraft(createPhotoDraft(firstPhoto.source, firstPhoto.crop));
     }
+  }
+
+  function changeCollection(collectionId: string | undefined): void {
+    if (collectionId !== collection?.id) lot.clearShots();
+    router.setParams({ collectionId });
   }
 
   function discardDraft(): void {
@@ -43,7 +45,7 @@ export function ScanScreen(): ReactNode {
         <CameraStep
           collection={collection}
           lot={lot}
-          onChangeCollection={(collectionId) => router.setParams({ collectionId })}
+          onChangeCollection={changeCollection}
           onPhotos={handlePhotos}
         />
       )}

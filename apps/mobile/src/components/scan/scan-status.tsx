@@ -1,8 +1,10 @@
-import { formatMoney } from '@spinetick/core';
+import { useValue } from '@legendapp/state/react';
+import { formatCount, formatMoney } from '@spinetick/core';
 import type { ReactNode } from 'react';
 
 import { Column } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
+import { unsavedScanCount$ } from '@/data/scans/scan-intake';
 import { useScansLeft, useScanState } from '@/hooks/use-scan-state';
 import { useStats } from '@/hooks/use-stats';
 
@@ -26,11 +28,14 @@ export function ScanStatus({ collectionId }: { collectionId: string | undefined 
   const scansLeft = useScansLeft() ?? Infinity;
   const pendingState = useScanState('pending');
 
-  const limits = [];
+  const unsavedCount = useValue(unsavedScanCount$);
+
+  const notes = [];
+  if (unsavedCount > 0) notes.push(`Saving ${formatCount(unsavedCount, 'photo')}…`);
   if (pendingState === 'offline' || pendingState === 'paused') {
-    limits.push(SCAN_STATE_WORDING[pendingState].title);
+    notes.push(SCAN_STATE_WORDING[pendingState].title);
   }
-  if (scansLeft !== Infinity) limits.push(formatFreeScansLeft(scansLeft));
+  if (scansLeft !== Infinity) notes.push(formatFreeScansLeft(scansLeft));
 
   return (
     <Column gap="xxs">
@@ -42,7 +47,7 @@ export function ScanStatus({ collectionId }: { collectionId: string | undefined 
         )}
       </Text>
       <Text variant="caption" color="muted" align="center">
-        {limits.join(' · ') || ' '}
+        {notes.join(' · ') || ' '}
       </Text>
     </Column>
   );

@@ -42,6 +42,6 @@ export function UndoShotButton({ lot }: { lot: LotShots }): ReactNode {
 
 const styles = StyleSheet.create({
   button: { width: 52, height: 76, borderWidth: 2, borderRadius: RADIUS.cover, overflow: 'hidden' },
-  cover: { borderRadius: 0 },
+  cover: { width: '100%', borderRadius: 0 },
   caption: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 });

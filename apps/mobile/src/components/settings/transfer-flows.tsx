@@ -1,11 +1,13 @@
 import { formatCount } from '@spinetick/core';
 import Merge from 'lucide-react-native/icons/merge';
 import Replace from 'lucide-react-native/icons/replace';
+import { Platform } from 'react-native';
 
-import { Dialog, presentMessage } from '@/components/ui/dialog';
+import { confirmAction, Dialog, presentMessage } from '@/components/ui/dialog';
 import { ListRow } from '@/components/ui/list-row';
 import { presentBusyDialog, runWithProgress } from '@/components/ui/progress-dialog';
 import { pickInputFile } from '@/data/files/user-files';
+import { recordExportEvent } from '@/data/stores/export-history';
 import { exportLibrary } from '@/data/transfer/export-library';
 import { InvalidExportError, NewerExportError } from '@/data/transfer/import-errors';
 import { importLibrary, type ImportMode, type ImportResult } from '@/data/transfer/import-library';
@@ -14,7 +16,16 @@ import { presentOverlay } from '@/lib/overlay';
 import { TaskCancelledError } from '@/lib/task-progress';
 
 export async function startExport(): Promise<void> {
-  await runWithProgress('Exporting your library', exportLibrary);
+  const wasCancelled = (await runWithProgress('Exporting your library', exportLibrary)) === null;
+  if (wasCancelled) return;
+  if (Platform.OS === 'web') return recordExportEvent('exportedAt');
+
+  // The share sheet does not report whether the user saved the file or dismissed it.
+  confirmAction(
+    'Did you save the file?',
+    'It is a backup only once it is saved or sent somewhere.',
+    { label: 'I saved it', onPress: () => recordExportEvent('exportedAt') },
+  );
 }
 
 function describeSummary(summary: ImportSummary): string {

@@ -101,10 +101,10 @@ export function RunGaps({ runs }: { runs: Run[] }): ReactNode {
     <ExpandableSection
       title="Gaps in your runs"
       items={runs}
-      renderItem={({ series, seriesYear, issueCount, gaps }) => (
-        <Column key={`${series}:${seriesYear}`}>
+      renderItem={({ series, volumeYear, issueCount, gaps }) => (
+        <Column key={`${series}:${volumeYear}`}>
           <Text variant="bodyStrong">
-            {seriesYear === null ? series : `${series} (${seriesYear})`}
+            {volumeYear === null ? series : `${series} (${volumeYear})`}
           </Text>
           <Text variant="detail" color="muted">
             {`${formatCount(issueCount, 'issue')}, ${formatRunGaps(gaps)}`}

@@ -8,7 +8,7 @@ import {
 } from '@spinetick/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/flex';
 import { Icon } from '@/components/ui/icon';
@@ -16,7 +16,7 @@ import { LabeledValue } from '@/components/ui/labeled-value';
 import { Panel } from '@/components/ui/panel';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import type { ComicList } from '@/data/library/comic-list';
 
 import { openBreakdown } from './open-breakdown';
@@ -26,7 +26,7 @@ export function StatsFigures({ stats }: { stats: Stats }): ReactNode {
   const omissions = describeOmissions(stats);
   return (
     <Column gap="sm" style={styles.figures}>
-      <Row wrap gap="md" align="flex-start">
+      <Row wrap gap="xs" align="flex-start">
         <LabeledValue
           label="Estimated value"
           value={formatMoney(stats.totalMidpoint, stats.currency)}
@@ -37,7 +37,7 @@ export function StatsFigures({ stats }: { stats: Stats }): ReactNode {
           }
           style={styles.figures}
         />
-        <Row wrap gap="lg" align="flex-start" style={styles.counts}>
+        <Row wrap gap="md" align="flex-start" style={styles.counts}>
           <LabeledValue label="Comics" value={stats.comicCount.toLocaleString('en-US')} />
           <LabeledValue label="Avg grade" value={formatAverageGrade(stats)} />
         </Row>
@@ -78,10 +78,10 @@ export function StatsPanel({
       style={styles.touchable}
     >
       <Panel>
-        <Row gap="xs">
-          <StatsFigures stats={list.stats} />
+        <StatsFigures stats={list.stats} />
+        <View style={styles.chevron}>
           <Icon icon={ChevronRight} color="muted" size={16} />
-        </Row>
+        </View>
       </Panel>
     </Touchable>
   );
@@ -89,6 +89,7 @@ export function StatsPanel({
 
 const styles = StyleSheet.create({
   figures: { flexGrow: 1, flexShrink: 1 },
+  chevron: { position: 'absolute', top: 45, right: SPACE.md },
   counts: { flexShrink: 1 },
   touchable: { borderRadius: RADIUS.panel },
   skeleton: { height: 101 },

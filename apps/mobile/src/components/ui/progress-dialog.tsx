@@ -2,6 +2,7 @@ import { observable, type ObservablePrimitive } from '@legendapp/state';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 
+import { MOTION_MS } from '@/constants/theme';
 import { closeOverlay, presentOverlay } from '@/lib/overlay';
 import { type ReportProgress, TaskCancelledError } from '@/lib/task-progress';
 
@@ -45,6 +46,8 @@ export async function runWithProgress<Result>(
   });
 
   try {
+    // iOS cannot present a share sheet or a print dialog from a modal that is still appearing.
+    await new Promise((resolve) => setTimeout(resolve, MOTION_MS));
     return await task((fraction) => {
       if (isCancelled) throw new TaskCancelledError();
       percent$.set(Math.floor(fraction * 100));

@@ -28,7 +28,7 @@ export function SearchInput({ query, onChange }: SearchInputProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, query !== '' && styles.clearableInput]}
       />
       <View style={styles.icon}>
         <Icon icon={Search} color="muted" size={18} />
@@ -42,7 +42,8 @@ export function SearchInput({ query, onChange }: SearchInputProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: MIN_HEIGHT.control, borderRadius: RADIUS.full },
+  input: { paddingLeft: 40, borderRadius: RADIUS.full },
+  clearableInput: { paddingRight: MIN_HEIGHT.control },
   icon: { position: 'absolute', left: SPACE.lg, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

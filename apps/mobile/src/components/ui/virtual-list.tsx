@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACE } from '@/constants/theme';

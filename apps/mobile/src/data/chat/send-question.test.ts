@@ -2,7 +2,7 @@ import { buildComic } from '@test-support/library-builder';
 import { flushPromises, launchApp } from '@test-support/test-device';
 import { expect, test } from 'vitest';
 
-async function launchAndAsk(options) {
+async function launchWithQuestion(options) {
   const app = await launchApp(options);
   const comic = buildComic();
   await app.seedLibrary({ comics: [comic] });
@@ -12,7 +12,7 @@ async function launchAndAsk(options) {
 }
 
 test('a question asked with Premium is not counted', async () => {
-  const { app, loadChat } = await launchAndAsk({ hasPremium: true });
+  const { app, loadChat } = await launchWithQuestion({ hasPremium: true });
   await app.settleRequest(0, { text: 'Tape.' });
   expect(await loadChat()).toMatchObject({
     freeQuestionsLeft: 3,
@@ -21,19 +21,19 @@ test('a question asked with Premium is not counted', async () => {
 });
 
 test('a malformed answer fails the question without counting it', async () => {
-  const { app, loadChat } = await launchAndAsk();
+  const { app, loadChat } = await launchWithQuestion();
   await app.settleRequest(0, { reply: 1 });
   expect(await loadChat()).toMatchObject({ freeQuestionsLeft: 3, messages: [{ state: 'failed' }] });
 });
 
 test('a question in flight becomes failed at the next launch', async () => {
-  const { app } = await launchAndAsk();
+  const { app } = await launchWithQuestion();
   const restartedApp = await launchApp({ storage: app.storage });
   expect(restartedApp.selectColumn('SELECT state FROM chatMessages')).toEqual(['failed']);
 });
 
 test('the answer for a deleted comic is dropped', async () => {
-  const { app, comic } = await launchAndAsk();
+  const { app, comic } = await launchWithQuestion();
   await app.deleteComics([comic.id]);
   await app.settleRequest(0, { text: 'Tape.' });
   expect(app.selectColumn('SELECT id FROM chatMessages')).toEqual([]);

@@ -7,7 +7,7 @@ import {
 import { randomUUID } from 'expo-crypto';
 
 import { insertRows, type Table, toJsonRows } from '@/data/database/bulk-insert';
-import { writeDatabase } from '@/data/database/database';
+import { readDatabase, writeDatabase } from '@/data/database/database';
 import type { LiveQuery } from '@/data/database/live-query';
 import { selectValues, type Sql } from '@/data/database/sql';
 
@@ -75,6 +75,10 @@ export async function deleteCollection(collectionId: string): Promise<void> {
   await writeDatabase(['collections', 'memberships'], (sql) =>
     sql.runAsync('DELETE FROM collections WHERE id = ?', [collectionId]),
   );
+}
+
+export function listCollections(): Promise<Collection[]> {
+  return readDatabase(selectCollections);
 }
 
 export function queryCollections(): LiveQuery<Collection[]> {

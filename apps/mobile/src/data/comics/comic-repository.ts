@@ -4,6 +4,7 @@ import { insertRows, toJsonRows } from '@/data/database/bulk-insert';
 import { type Topic, writeDatabase } from '@/data/database/database';
 import type { LiveQuery } from '@/data/database/live-query';
 import { selectValues, type Sql } from '@/data/database/sql';
+import { withCleanupMarker } from '@/data/photos/cleanup-markers';
 import { deletePhotos } from '@/data/photos/photo-store';
 
 import {
@@ -49,15 +50,17 @@ export function updateDoneComic(
 /** Deletes comics with their memberships, messages, photos and thumbnails. */
 export async function deleteComics(comicIds: string[]): Promise<void> {
   const topics: Topic[] = ['memberships', ...comicIds.flatMap(getComicTopics)];
-  const photoPaths = await writeDatabase(topics, (sql) =>
-    selectValues<string>(
-      sql,
-      `DELETE FROM comics WHERE id IN (SELECT value FROM json_each(?))
+  await withCleanupMarker(async () => {
+    const photoPaths = await writeDatabase(topics, (sql) =>
+      selectValues<string>(
+        sql,
+        `DELETE FROM comics WHERE id IN (SELECT value FROM json_each(?))
        RETURNING photoPath AS value`,
-      [JSON.stringify(comicIds)],
-    ),
-  );
-  await deletePhotos(photoPaths);
+        [JSON.stringify(comicIds)],
+      ),
+    );
+    await deletePhotos(photoPaths);
+  });
 }
 
 export function queryComic(comicId: string): LiveQuery<Comic | null> {

@@ -71,8 +71,6 @@ function getOriginalGain(comic: DoneComic): number {
 }
 
 function deriveColumns(comic: DoneComic): Record<(typeof DERIVED_COLUMNS)[number], unknown> {
-  const seriesKey = getSeriesKey(comic.series);
-  const isEstimatedSeries = seriesKey === getSeriesKey(comic.estimate.series);
   const isUnconfirmed = getOriginality(comic) === 'unconfirmed';
   return {
     isKey: comic.features.some(isKeyFeature),
@@ -80,8 +78,8 @@ function deriveColumns(comic: DoneComic): Record<(typeof DERIVED_COLUMNS)[number
     needsReview: isUnconfirmed || isIdentityUncertain(comic) || isValueOutdated(comic),
     originalGain: getOriginalGain(comic),
     coverYear: getCoverYear(comic.coverDate),
-    seriesKey,
-    seriesYear: isEstimatedSeries ? comic.details?.seriesYear : null,
+    seriesKey: getSeriesKey(comic.series),
+    seriesYear: comic.details?.seriesYear,
     issueKey: getIssueKey(comic.issueNumber),
     issueRank: getIssueRank(comic.issueNumber),
     publisherKey: getPublisherKey(comic.publisher),

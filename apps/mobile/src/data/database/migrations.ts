@@ -37,8 +37,13 @@ export const MIGRATIONS: readonly string[] = [
   ) STRICT;
   CREATE INDEX comicsByCreatedAt ON comics (createdAt);
   CREATE INDEX comicsByStatus ON comics (status, createdAt);
-  CREATE INDEX comicsByIssue ON comics (seriesKey, issueKey);
+  CREATE INDEX comicsBySeries ON comics (seriesKey, seriesYear);
   CREATE INDEX comicsByPublisher ON comics (publisherKey);
+
+  -- Covers the stats of the library and of a search, already in the order of their groups.
+  CREATE INDEX comicsForStats ON comics (
+    currency, status, grade, valueLow, valueHigh, isUnconfirmed, originalGain, issueKey, searchText
+  );
 
   -- The remaining fields of a done comic as JSON. They load only for an open comic.
   CREATE TABLE comicDocuments (

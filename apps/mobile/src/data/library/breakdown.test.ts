@@ -23,5 +23,14 @@ test('gaps are found within one volume of a series', async () => {
     buildComic({ issueNumber: '4', details: { seriesYear: 1963 } }),
     buildComic({ issueNumber: '2', details: { seriesYear: 1991 } }),
   ]);
-  expect(incompleteRuns).toMatchObject([{ seriesYear: 1963, gaps: [{ first: 2, last: 3 }] }]);
+  expect(incompleteRuns).toMatchObject([{ volumeYear: 1963, gaps: [{ first: 2, last: 3 }] }]);
+});
+
+test('an issue without a series year fills the gap in its volume', async () => {
+  const { incompleteRuns } = await loadBreakdown([
+    buildComic({ issueNumber: '1', details: { seriesYear: 1963 } }),
+    buildComic({ issueNumber: '2' }),
+    buildComic({ issueNumber: '3', details: { seriesYear: 1963 } }),
+  ]);
+  expect(incompleteRuns).toEqual([]);
 });

@@ -10,7 +10,7 @@ import {
 import type { LiveQuery } from '@/data/database/live-query';
 import type { Sql } from '@/data/database/sql';
 
-import { buildFilterClause, type ComicFilter } from './comic-filter';
+import { buildFilterClause, type ComicFilter, VOLUME_YEAR } from './comic-filter';
 import { selectStats } from './comic-stats';
 import { type ComicSummary, getFilterTopics, selectSummaries } from './comic-summaries';
 
@@ -29,7 +29,7 @@ export interface GradeCount {
 
 export interface Run {
   series: string;
-  seriesYear: number | null;
+  volumeYear: number | null;
   issueCount: number;
   gaps: IssueGap[];
 }
@@ -76,9 +76,9 @@ function selectGradeCounts(sql: Sql, filter: ComicFilter): Promise<GradeCount[]>
 async function selectIncompleteRuns(sql: Sql, filter: ComicFilter): Promise<Run[]> {
   const { text, parameters } = buildFilterClause(filter);
   const rows = await sql.getAllAsync<Omit<Run, 'gaps'> & { issueRanks: string }>(
-    `SELECT min(series) AS series, seriesYear, count(DISTINCT issueKey) AS issueCount,
-       json_group_array(issueRank) AS issueRanks
-     ${text} GROUP BY seriesKey, seriesYear HAVING issueCount > 1
+    `SELECT min(series) AS series, ${VOLUME_YEAR} AS volumeYear,
+       count(DISTINCT issueKey) AS issueCount, json_group_array(issueRank) AS issueRanks
+     ${text} GROUP BY seriesKey, volumeYear HAVING issueCount > 1
      ORDER BY issueCount DESC, seriesKey`,
     parameters,
   );

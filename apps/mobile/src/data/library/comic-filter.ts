@@ -69,7 +69,11 @@ export function buildFilterClause(filter: ComicFilter): SqlClause {
   return { text: `FROM ${tables} WHERE ${text}`, parameters };
 }
 
-const ISSUE_ORDER = 'seriesKey NULLS LAST, seriesYear, issueRank, issueKey, comics.rowid';
+/** A comic without a series year joins the latest volume that had begun by its cover year. */
+export const VOLUME_YEAR = `coalesce(seriesYear, (SELECT max(seriesYear) FROM comics AS sibling
+  WHERE sibling.seriesKey = comics.seriesKey AND sibling.seriesYear <= comics.coverYear))`;
+
+const ISSUE_ORDER = `seriesKey NULLS LAST, ${VOLUME_YEAR}, issueRank, issueKey, comics.rowid`;
 
 function buildOrderClause({ filter, sortKey, displayCurrency }: ComicSelection): SqlClause {
   switch (sortKey) {

@@ -1,6 +1,7 @@
 import { writeDatabase } from '@/data/database/database';
 import type { Sql } from '@/data/database/sql';
 import { clearTemporaryFiles } from '@/data/files/temporary-files';
+import { withCleanupMarker } from '@/data/photos/cleanup-markers';
 import { deleteUnreferencedPhotos } from '@/data/photos/photo-store';
 import { cancelScanIntake } from '@/data/scans/scan-intake';
 
@@ -15,10 +16,12 @@ export function deleteLibraryRows(sql: Sql): Promise<void> {
  */
 export async function deleteAllData(): Promise<void> {
   await cancelScanIntake();
-  await writeDatabase(['all'], async (sql) => {
-    await deleteLibraryRows(sql);
-    await sql.execAsync('DELETE FROM stagedRows; UPDATE scanUsage SET freeScansUsed = 0;');
+  await withCleanupMarker(async () => {
+    await writeDatabase(['all'], async (sql) => {
+      await deleteLibraryRows(sql);
+      await sql.execAsync('DELETE FROM stagedRows; UPDATE scanUsage SET freeScansUsed = 0;');
+    });
+    await deleteUnreferencedPhotos();
   });
-  await deleteUnreferencedPhotos();
   await clearTemporaryFiles();
 }

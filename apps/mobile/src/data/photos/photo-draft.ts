@@ -18,10 +18,13 @@ export interface PhotoDraft {
 /** Decoding takes 4 bytes per pixel, so a larger photo can exhaust a phone's memory. */
 const MAX_SOURCE_MEGAPIXELS = 70;
 
+export const UNREADABLE_PHOTO_MESSAGE =
+  'That file isn’t a photo Spinetick can open. Try a JPEG or PNG.';
+
 export function createPhotoDraft(source: SourcePhoto, crop: Crop = FULL_CROP): PhotoDraft {
   // The picker reports a size of 0 or -1 for a file that it cannot decode.
   if (source.width <= 0 || source.height <= 0) {
-    throw new UserFacingError('That file isn’t a photo Spinetick can open. Try a JPEG or PNG.');
+    throw new UserFacingError(UNREADABLE_PHOTO_MESSAGE);
   }
   if (source.width * source.height > MAX_SOURCE_MEGAPIXELS * 1e6) {
     throw new UserFacingError(

@@ -8,7 +8,7 @@ import {
 
 import { hasErrorCode } from '@/lib/error-code';
 
-import type { SourcePhoto } from './photo-draft';
+import { type SourcePhoto, UNREADABLE_PHOTO_MESSAGE } from './photo-draft';
 
 const CAPTURE_RETRY_DELAY_MS = 50;
 const MAX_CAPTURE_ATTEMPT_COUNT = 60;
@@ -53,7 +53,7 @@ export function pickGalleryPhotos(): Promise<SourcePhoto[]> {
       allowsMultipleSelection: true,
       orderedSelection: true,
     }),
-    'That file isn’t a photo Spinetick can open. Try a JPEG or PNG.',
+    UNREADABLE_PHOTO_MESSAGE,
   );
 }
 

@@ -11,6 +11,8 @@ import {
   releaseDocumentUri,
 } from '@/data/files/document-files';
 
+import { withCleanupMarker } from './cleanup-markers';
+
 // A photo is written before its row and deleted after it. A crash can therefore leave an
 // unreferenced file, which deleteUnreferencedPhotos removes, but never a row without its photo.
 
@@ -34,7 +36,9 @@ export async function withPhotoBatch<Result>(
   const batchId = randomUUID().slice(0, 8);
   openBatchIds.add(batchId);
   try {
-    return await task((comicId) => `${PHOTO_DIRECTORY}/${comicId}.${batchId}.jpg`);
+    return await withCleanupMarker(() =>
+      task((comicId) => `${PHOTO_DIRECTORY}/${comicId}.${batchId}.jpg`),
+    );
   } finally {
     openBatchIds.delete(batchId);
   }

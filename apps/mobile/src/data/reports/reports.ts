@@ -2,6 +2,7 @@ import {
   buildCsvReport,
   buildInventoryReport,
   type DoneComic,
+  MAX_INVENTORY_THUMBNAIL_COUNT,
   type Stats,
   UserFacingError,
 } from '@spinetick/core';
@@ -20,9 +21,6 @@ import { selectStats } from '@/data/library/comic-stats';
 import { readThumbnailBase64 } from '@/data/photos/thumbnails';
 import { settings$ } from '@/data/stores/settings';
 import type { ReportProgress } from '@/lib/task-progress';
-
-/** The print engine takes one HTML string, so only the most valuable comics get a thumbnail. */
-const MAX_THUMBNAIL_COUNT = 500;
 
 function loadReportData(
   filter: ComicFilter,
@@ -55,7 +53,7 @@ export async function printInventory(
   reportProgress: ReportProgress,
 ): Promise<void> {
   const { comics, stats } = await loadReportData(scope.filter, 'value');
-  const illustratedComics = comics.slice(0, MAX_THUMBNAIL_COUNT);
+  const illustratedComics = comics.slice(0, MAX_INVENTORY_THUMBNAIL_COUNT);
   const thumbnails = new Map<string, string>();
   for (const [index, comic] of illustratedComics.entries()) {
     const thumbnail = await readThumbnailBase64(comic.photoPath);

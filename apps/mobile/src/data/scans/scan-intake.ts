@@ -1,3 +1,4 @@
+import { observable } from '@legendapp/state';
 import { createPendingComic, UserFacingError } from '@spinetick/core';
 import { E_CANCELED, Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
@@ -20,6 +21,9 @@ export interface ScanOptions {
 
 // Photos are processed one at a time, which bounds memory and keeps the scans in shooting order.
 const intakeMutex = new Mutex();
+
+/** The number of photos that have been handed in but are not stored yet. */
+export const unsavedScanCount$ = observable(0);
 
 function saveScan(draft: PhotoDraft, { collectionId, shotNumber }: ScanOptions): Promise<string> {
   return withPhotoBatch(async (getPhotoPath) => {
@@ -48,6 +52,7 @@ export async function enqueueScan(
   options: ScanOptions = {},
 ): Promise<string | null> {
   void requestPersistentStorage().then((isPersistent) => isStoragePersistent$.set(isPersistent));
+  unsavedScanCount$.set((count) => count + 1);
   try {
     const comicId = await intakeMutex.runExclusive(() => saveScan(draft, options));
     deleteTemporaryFile(draft.source.uri);
@@ -57,6 +62,8 @@ export async function enqueueScan(
     throw new UserFacingError('The photo couldn’t be saved. Free up some storage and try again.', {
       cause: error,
     });
+  } finally {
+    unsavedScanCount$.set((count) => count - 1);
   }
 }
 

@@ -8,6 +8,10 @@ function listStatuses(app) {
   return app.selectColumn('SELECT status FROM comics ORDER BY rowid');
 }
 
+function countPhotos(storage) {
+  return [...storage.files.keys()].filter((path) => path.startsWith('photos/')).length;
+}
+
 async function advanceTime(durationMs) {
   vi.advanceTimersByTime(durationMs);
   await flushPromises();
@@ -92,10 +96,10 @@ describe('dispatch', () => {
     expect(app.requests).toHaveLength(1);
   });
 
-  test('four scans are in flight after a fast reply', async () => {
+  test('four scans are in flight while replies are fast', async () => {
     const app = await launchApp({ hasPremium: true });
-    await app.captureScans(10);
-    await app.settleRequest(0, ANALYSIS);
+    await app.captureScans(12);
+    await answerRequests(app, { maxCount: 5 });
     expect(listStatuses(app).filter((status) => status === 'analyzing')).toHaveLength(4);
   });
 
@@ -222,7 +226,7 @@ describe('faults', () => {
 
     // The first kill comes between a photo and its row.
     storage.interceptWrite = async () =>
-      storage.files.size > 150 ? new Promise(() => undefined) : undefined;
+      countPhotos(storage) > 150 ? new Promise(() => undefined) : undefined;
     void firstRun.captureScans(1);
     await flushPromises();
     const secondRun = await launchApp({ storage, isOnline: false });

@@ -65,7 +65,11 @@ async function runScan(scan: NextScan): Promise<void> {
   const startTime = Date.now();
   try {
     const response = await requestAnalysis(scan.photoPath, { currency: settings$.currency.peek() });
-    concurrency = computeConcurrency(Date.now() - startTime, scan.inFlightCount);
+    // One fast reply can be an outlier, so concurrency rises by one at a time.
+    concurrency = Math.min(
+      concurrency + 1,
+      computeConcurrency(Date.now() - startTime, scan.inFlightCount),
+    );
     consecutivePauseCount = 0;
     if ('notComic' in response) await rejectScan(scan, response.hint);
     else await completeScan(scan, response);

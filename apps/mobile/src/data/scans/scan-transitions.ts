@@ -3,6 +3,7 @@ import { type Analysis, completeComic, type UnfinishedComic } from '@spinetick/c
 import { getComicTopics, selectComic, upsertComics } from '@/data/comics/comic-repository';
 import { type Topic, writeDatabase } from '@/data/database/database';
 import type { Sql } from '@/data/database/sql';
+import { withCleanupMarker } from '@/data/photos/cleanup-markers';
 import { renderRotated } from '@/data/photos/image-rendering';
 import { deletePhotos, withPhotoBatch, withPhotoUri } from '@/data/photos/photo-store';
 
@@ -43,42 +44,44 @@ function settleScan(
   });
 }
 
-/** Resolves with `uprightPath`, or with the original path when there is nothing to rotate. */
-async function rotatePhotoUpright(
-  scan: ActiveScan,
-  analysis: Analysis,
-  uprightPath: string,
-): Promise<string> {
-  const rotation = analysis.details?.rotation ?? 0;
-  if (rotation === 0) return scan.photoPath;
-  await withPhotoUri(scan.photoPath, (uri) => renderRotated(uri, rotation, uprightPath));
-  return uprightPath;
+/** Stores the result and counts the scan in one transaction. Resolves with whether it was stored. */
+function saveResult(scan: ActiveScan, analysis: Analysis, photoPath: string): Promise<boolean> {
+  return settleScan(scan, ['usage'], async (sql, comic) => {
+    const doneComic = completeComic({ ...comic, photoPath }, analysis, new Date().toISOString());
+    await upsertComics(sql, [doneComic]);
+    if (scan.isFree) await countFreeScan(sql);
+  });
 }
 
-/** Stores the result and counts the scan in one transaction. */
-export function completeScan(scan: ActiveScan, analysis: Analysis): Promise<void> {
-  return withPhotoBatch(async (getPhotoPath) => {
-    const photoPath = await rotatePhotoUpright(scan, analysis, getPhotoPath(scan.id));
-    const wasSaved = await settleScan(scan, ['usage'], async (sql, comic) => {
-      const doneComic = completeComic({ ...comic, photoPath }, analysis, new Date().toISOString());
-      await upsertComics(sql, [doneComic]);
-      if (scan.isFree) await countFreeScan(sql);
-    });
-    if (photoPath !== scan.photoPath) await deletePhotos([wasSaved ? scan.photoPath : photoPath]);
+/** Stores the result, and replaces a sideways photo with an upright copy. */
+export async function completeScan(scan: ActiveScan, analysis: Analysis): Promise<void> {
+  const rotation = analysis.details?.rotation ?? 0;
+  if (rotation === 0) {
+    await saveResult(scan, analysis, scan.photoPath);
+    return;
+  }
+
+  await withPhotoBatch(async (getPhotoPath) => {
+    const uprightPath = getPhotoPath(scan.id);
+    await withPhotoUri(scan.photoPath, (uri) => renderRotated(uri, rotation, uprightPath));
+    const wasSaved = await saveResult(scan, analysis, uprightPath);
+    await deletePhotos([wasSaved ? scan.photoPath : uprightPath]);
   });
 }
 
 /** Deletes a scan that shows no comic cover, and leaves a notice about it. */
 export async function rejectScan(scan: ActiveScan, hint: string | undefined): Promise<void> {
-  await settleScan(scan, ['rejectedScans', 'memberships'], async (sql) => {
-    await sql.runAsync(
-      `INSERT OR REPLACE INTO rejectedScans (id, createdAt, shotNumber, hint)
+  await withCleanupMarker(async () => {
+    await settleScan(scan, ['rejectedScans', 'memberships'], async (sql) => {
+      await sql.runAsync(
+        `INSERT OR REPLACE INTO rejectedScans (id, createdAt, shotNumber, hint)
        SELECT id, createdAt, shotNumber, ? FROM comics WHERE id = ?`,
-      [hint ?? null, scan.id],
-    );
-    await sql.runAsync('DELETE FROM comics WHERE id = ?', [scan.id]);
+        [hint ?? null, scan.id],
+      );
+      await sql.runAsync('DELETE FROM comics WHERE id = ?', [scan.id]);
+    });
+    await deletePhotos([scan.photoPath]);
   });
-  await deletePhotos([scan.photoPath]);
 }
 
 export async function failScan(scan: ActiveScan, errorMessage: string): Promise<void> {

@@ -22,5 +22,7 @@ export function queryFreeScansLeft(): LiveQuery<number> {
 /** Resolves with true when the user may scan. With free scans left it does not wait for the store. */
 export async function checkScanAccess(): Promise<boolean> {
   const premiumCheck = checkPremium();
-  return (await readDatabase(selectFreeScansLeft)) > 0 || premiumCheck;
+  const freeScansLeft = await readDatabase(selectFreeScansLeft);
+  if (freeScansLeft > 0) return true;
+  return premiumCheck;
 }

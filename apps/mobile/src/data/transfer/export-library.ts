@@ -9,7 +9,7 @@ import { readDocumentBase64 } from '@/data/files/document-files';
 import type { OutputFile } from '@/data/files/file-types';
 import { shareFile } from '@/data/files/share-file';
 import { withDeletionsBlocked } from '@/data/photos/photo-store';
-import { recordExportEvent } from '@/data/stores/export-history';
+
 import type { ReportProgress } from '@/lib/task-progress';
 
 type Write = OutputFile['write'];
@@ -86,5 +86,4 @@ export async function exportLibrary(reportProgress: ReportProgress): Promise<voi
       reportProgress(1);
     }),
   );
-  await recordExportEvent('exportedAt');
 }

@@ -9,11 +9,17 @@ import { writeDatabase } from '@/data/database/database';
 import type { Sql } from '@/data/database/sql';
 import type { InputFile } from '@/data/files/file-types';
 import { deleteLibraryRows } from '@/data/library/delete-all-data';
+import { createCleanupMarker } from '@/data/photos/cleanup-markers';
 import { deleteUnreferencedPhotos, withPhotoBatch } from '@/data/photos/photo-store';
 import type { ReportProgress } from '@/lib/task-progress';
 
 import { readExportFile } from './export-reader';
-import { getStagedRows, ImportStaging, type ImportSummary } from './import-staging';
+import {
+  clearStagedRows,
+  getStagedRows,
+  ImportStaging,
+  type ImportSummary,
+} from './import-staging';
 
 export type ImportMode = 'replace' | 'merge';
 
@@ -45,7 +51,7 @@ async function insertNewCollections(sql: Sql, collections: Collection[]): Promis
   return upsertCollections(sql, newCollections);
 }
 
-async function stageAndCommit(
+async function stageAndCommitFile(
   file: InputFile,
   staging: ImportStaging,
   { reportProgress, chooseMode }: ImportCallbacks,
@@ -66,10 +72,6 @@ async function stageAndCommit(
   });
 }
 
-export function clearStagedRows(): Promise<void> {
-  return writeDatabase([], (sql) => sql.execAsync('DELETE FROM stagedRows'));
-}
-
 /**
  * Imports an export file. The library changes in one transaction, after the whole file is validated
  * and staged, so an import that fails, is cancelled or is killed leaves it as it was.
@@ -78,14 +80,15 @@ export async function importLibrary(
   file: InputFile,
   callbacks: ImportCallbacks,
 ): Promise<ImportResult> {
+  const removeMarker = await createCleanupMarker();
   try {
     await clearStagedRows();
     return await withPhotoBatch((getPhotoPath) =>
-      stageAndCommit(file, new ImportStaging(getPhotoPath), callbacks),
+      stageAndCommitFile(file, new ImportStaging(getPhotoPath), callbacks),
     );
   } finally {
     file.close();
     // Photos go first, to free disk space for the write. The next launch repeats a failed cleanup.
-    await deleteUnreferencedPhotos().then(clearStagedRows).catch(console.error);
+    await deleteUnreferencedPhotos().then(clearStagedRows).then(removeMarker).catch(console.error);
   }
 }

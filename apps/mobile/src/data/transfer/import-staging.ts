@@ -38,6 +38,10 @@ export function getStagedRows(section: StagedSection): JsonRows {
   };
 }
 
+export function clearStagedRows(): Promise<void> {
+  return writeDatabase([], (sql) => sql.execAsync('DELETE FROM stagedRows'));
+}
+
 function parseRecord<Record>(schema: z.ZodType<Record>, noun: string, entry: ExportEntry): Record {
   const result = schema.safeParse(entry.value);
   if (result.success) return result.data;

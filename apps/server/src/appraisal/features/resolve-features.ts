@@ -30,6 +30,16 @@ function runFeatureRules(evidence: Evidence, isReprint: boolean): FeatureResult[
   ];
 }
 
+/** A typed variant outranks a rule's, which outranks the model's. Null means that there is none. */
+function resolveVariant(
+  { correction, reading }: Evidence,
+  results: FeatureResult[],
+): string | null {
+  if (correction.variant !== undefined) return correction.variant;
+  const ruleVariant = results.find(({ variant }) => variant !== undefined)?.variant;
+  return ruleVariant === undefined ? reading.variant : ruleVariant;
+}
+
 /** Returns the features and variant that the evidence supports, or those that the user typed. */
 export function resolveFeatures(
   evidence: Evidence,
@@ -37,10 +47,10 @@ export function resolveFeatures(
 ): ResolvedFeatures {
   const results = runFeatureRules(evidence, isReprint);
   const features = results.flatMap((result) => result.features);
-  const variantSources = [evidence.correction, ...results, evidence.reading];
+
   return {
     features: FEATURES.filter((feature) => features.includes(feature)),
-    variant: variantSources.find(({ variant }) => variant !== undefined)?.variant ?? null,
+    variant: resolveVariant(evidence, results),
     checks: results.flatMap((result) => result.check ?? []),
   };
 }

@@ -1,4 +1,4 @@
-import { foldText, formatComicName, getSeriesKey } from '@spinetick/core';
+import { formatComicName, isSameIssue } from '@spinetick/core';
 
 import { type CheckResult, failValueCheck } from '../check-result';
 import type { CoverReading } from '../reading';
@@ -8,10 +8,7 @@ export function checkValuedIdentity(
   modelReading: CoverReading,
   correctedReading: CoverReading,
 ): CheckResult[] {
-  const isSameComic =
-    getSeriesKey(modelReading.series) === getSeriesKey(correctedReading.series) &&
-    foldText(modelReading.issueNumber) === foldText(correctedReading.issueNumber);
-  if (isSameComic) return [];
+  if (isSameIssue(modelReading, correctedReading)) return [];
   return [
     failValueCheck(
       `The value may be that of ${formatComicName(modelReading)}, which the photo seems to show`,

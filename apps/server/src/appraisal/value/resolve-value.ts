@@ -1,8 +1,8 @@
 import {
-  getMidpoint,
   getReprintRange,
   getValueTier,
   type Originality,
+  priceAsReprint,
   type ValueRange,
 } from '@spinetick/core';
 
@@ -32,15 +32,13 @@ const REPRINT_VALUED_AS_ORIGINAL = failValueCheck(
 function resolveReprintValue(evidence: Evidence, estimate: ResolvedValue): ResolvedValue {
   const { currency } = evidence.reading;
   const isModelAware = isReadAsReprint(evidence);
-  const reprintRange = getReprintRange(currency);
-  if (reprintRange === null) {
+  const range = priceAsReprint(estimate.range, currency);
+  if (range === null) {
     return isModelAware ? estimate : { ...estimate, checks: [REPRINT_VALUED_AS_ORIGINAL] };
   }
   // The model's figure for a reprint is more specific than the table's, as long as it is plausible.
   if (isModelAware && getValueTier(estimate.range, currency) === 'common') return estimate;
 
-  const isOriginalCheaper = getMidpoint(estimate.range) < getMidpoint(reprintRange);
-  const range = isOriginalCheaper ? estimate.range : reprintRange;
   return { ...estimate, range, valueNotes: REPRINT_VALUE_NOTES };
 }
 

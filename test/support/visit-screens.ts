@@ -6,11 +6,11 @@ import { buildComic, buildExport, buildMessage } from './library-builder';
 import type { ModelServer } from './model-server';
 import { buildSampleLibrary } from './sample-library';
 
-type VisitScreen = (screenName: string) => Promise<void>;
+type InspectScreen = (screenName: string) => Promise<void>;
 
 const LONG_SERIES = 'The Astonishingly Protracted Adventures of Professor Pettigrew and Friends';
 
-function buildTourExport() {
+function buildVariedExport() {
   const { comics: samples, photos } = buildSampleLibrary([
     'rocket-ranch-7',
     'crypt-of-clocks-12',
@@ -50,63 +50,67 @@ function buildTourExport() {
   });
 }
 
-async function tourFirstRun(app: AppDriver, model: ModelServer, visit: VisitScreen) {
+async function visitFirstRunScreens(
+  app: AppDriver,
+  model: ModelServer,
+  inspectScreen: InspectScreen,
+) {
   await app.openPath('/');
   await app.getButton('I understand').waitFor();
-  await visit('onboarding');
+  await inspectScreen('onboarding');
   await app.press('I understand');
   await app.getHeading('Scan your first cover').waitFor();
-  await visit('library-empty');
+  await inspectScreen('library-empty');
   await app.openTab('Collections');
   await app.getHeading('No collections yet').waitFor();
-  await visit('collections-empty');
+  await inspectScreen('collections-empty');
 
   model.enqueueReplies(createReadingReply('mug'), { kind: 'drop' }, { kind: 'stall' });
   await app.openScanner();
   await expect(app.getButton('Take photo')).toBeEnabled();
-  await visit('camera');
+  await inspectScreen('camera');
   await app.press('Take photo');
   await app.getButton('Use photo').waitFor();
-  await visit('crop');
+  await inspectScreen('crop');
   await app.press('Use photo');
   await app.getHeading('No comic cover found').waitFor();
-  await visit('no-cover');
+  await inspectScreen('no-cover');
 
   await app.press('Retake');
   await app.press('Take photo');
   await app.press('Use photo');
   await app.getHeading('The scan failed').waitFor();
-  await visit('scan-failed');
+  await inspectScreen('scan-failed');
   await app.press('Go to Library');
   await app.getButton('Photo: Failed').waitFor();
-  await visit('library-failed');
+  await inspectScreen('library-failed');
   await app.press('Retry');
   await app.press('Photo: Analyzing…');
   await app.getHeading('Analyzing…').waitFor();
-  await visit('analyzing');
+  await inspectScreen('analyzing');
   await app.press('Back');
 }
 
-async function tourSettings(app: AppDriver, visit: VisitScreen) {
+async function visitSettingsScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.press('Settings');
   await app.getText('free scans left').waitFor();
-  await visit('settings');
+  await inspectScreen('settings');
   await app.press('Get Premium');
   await expect(app.getButton('Subscribe')).toBeEnabled();
-  await visit('paywall');
+  await inspectScreen('paywall');
   await app.press('Close');
   await app.press('Delete all data');
-  await visit('delete-all');
+  await inspectScreen('delete-all');
   await app.press('Cancel');
-  await app.chooseFiles('Import', createJsonFile(buildTourExport()));
+  await app.chooseFiles('Import', createJsonFile(buildVariedExport()));
   await app.getButton('Replace').waitFor();
-  await visit('import');
+  await inspectScreen('import');
   await app.press('Replace');
   await app.press('Done');
   await app.press('Back');
 }
 
-async function tourResults(app: AppDriver, visit: VisitScreen) {
+async function visitResultScreens(app: AppDriver, inspectScreen: InspectScreen) {
   const screenNamesByComic = {
     'Tales from the Trench #15': 'result-unconfirmed',
     'Señorita Centella #5': 'result-uncertain',
@@ -119,7 +123,7 @@ async function tourResults(app: AppDriver, visit: VisitScreen) {
     await app.expectComicNames([comicName]);
     await app.openCard(comicName);
     await app.getValueBlock().waitFor();
-    await visit(screenName);
+    await inspectScreen(screenName);
     await app.press('Back');
   }
 
@@ -138,58 +142,62 @@ async function tourResults(app: AppDriver, visit: VisitScreen) {
   for (const { opener, closer, readyName, screenName } of subscreens) {
     await app.press(opener);
     await app.getButton(readyName).waitFor();
-    await visit(screenName);
+    await inspectScreen(screenName);
     await app.press(closer);
   }
   await app.press('Back');
 }
 
-async function tourLibrary(app: AppDriver, visit: VisitScreen) {
+async function visitLibraryScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.fill('Search', 'qqqqqq');
   await app.getHeading('No comics match').waitFor();
-  await visit('library-no-match');
+  await inspectScreen('library-no-match');
   await app.press('Show all comics');
   await app.press('Later');
   await expect(app.getStats()).toHaveAccessibleName(/9 comics/);
-  await visit('library');
+  await inspectScreen('library');
   await app.press('Select');
   await app.getControl('checkbox', /^Atomic Heron #1,/).click();
-  await visit('library-selection');
+  await inspectScreen('library-selection');
   await app.press('Close');
   await app.getStats().click();
   await app.getHeading('Value by era').waitFor();
-  await visit('breakdown');
+  await inspectScreen('breakdown');
   await app.press('Back');
 }
 
-async function tourCollections(app: AppDriver, visit: VisitScreen) {
+async function visitCollectionScreens(app: AppDriver, inspectScreen: InspectScreen) {
   await app.openTab('Collections');
   await app.getButton(/^Silver Age, 4 comics/).waitFor();
-  await visit('collections');
+  await inspectScreen('collections');
   await app.openCard('Silver Age');
   await app.press('Options');
-  await visit('collection-menu');
+  await inspectScreen('collection-menu');
   await app.getControl('switch', 'Dealer’s offer').click();
   await app.getText('Offer at 40%').waitFor();
-  await visit('collection');
+  await inspectScreen('collection');
   await app.press('Add comics');
   await app.getControl('checkbox', /^Voltaic/).click();
-  await visit('add-comics');
+  await inspectScreen('add-comics');
   await app.press('Cancel');
   await app.press('Scan into');
   await app.press('Take photo');
   await app.getText('5 priced').waitFor();
-  await visit('lot');
+  await inspectScreen('lot');
 }
 
-/** Walks a fresh install of the dev build through every screen, and calls `visit` on each. */
-export async function tourScreens(app: AppDriver, model: ModelServer, visit: VisitScreen) {
-  await tourFirstRun(app, model, visit);
-  await tourSettings(app, visit);
-  await tourResults(app, visit);
-  await tourLibrary(app, visit);
-  await tourCollections(app, visit);
+/** Navigates a fresh install of the dev build through every screen, and calls `inspectScreen` on each. */
+export async function visitAllScreens(
+  app: AppDriver,
+  model: ModelServer,
+  inspectScreen: InspectScreen,
+) {
+  await visitFirstRunScreens(app, model, inspectScreen);
+  await visitSettingsScreens(app, inspectScreen);
+  await visitResultScreens(app, inspectScreen);
+  await visitLibraryScreens(app, inspectScreen);
+  await visitCollectionScreens(app, inspectScreen);
   await app.openPath('/no-such-page');
   await app.getHeading('Page not found').waitFor();
-  await visit('not-found');
+  await inspectScreen('not-found');
 }
