@@ -91,6 +91,17 @@ test('the last of 400 comics is reached by scrolling, with few cards mounted', a
   expect(await app.getComicCards().count()).toBeLessThan(60);
 });
 
+test('an edit does not make the hidden library mount every card', async ({ app, page }) => {
+  await app.launchWithLibrary({ comics: buildRun(400) });
+  await app.openCard('Harbor Patrol #1');
+  await app.press('Edit fields');
+  await app.fill('Series', 'Edited');
+  await app.press('Save');
+  await expect(app.getHeading('Edited #1')).toBeVisible();
+
+  expect(await page.locator('[aria-label*=", grade "]').count()).toBeLessThan(60);
+});
+
 test.describe('the scroll position', () => {
   async function scrollAndGetVisibleCard(app) {
     await app.launchWithLibrary({ comics: buildRun(200) });

@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import { useIsFocused } from 'expo-router';
 
 import { type ComicList, type ComicListRequest, queryComicList } from '@/data/library/comic-list';
 import { type ComicSummary, PAGE_SIZE, querySummaryPage } from '@/data/library/comic-summaries';
@@ -10,7 +11,9 @@ export function useComicList(
   request: Omit<ComicListRequest, 'displayCurrency'>,
 ): ComicList | undefined {
   const displayCurrency = useValue(settings$.currency);
-  return useRetainedLiveQuery(queryComicList({ ...request, displayCurrency }));
+  // A hidden screen keeps its last list, and reloads once when it is shown again.
+  const isFocused = useIsFocused();
+  return useRetainedLiveQuery(isFocused ? queryComicList({ ...request, displayCurrency }) : null);
 }
 
 /** Returns the comic at `index`. A page stays in memory only while one of its cells is mounted. */

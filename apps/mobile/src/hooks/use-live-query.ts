@@ -17,7 +17,7 @@ export function useLiveQuery<Data>(query: LiveQuery<Data> | null): Data | undefi
 }
 
 /** Like `useLiveQuery`, but returns the previous query's result until the new one has loaded. */
-export function useRetainedLiveQuery<Data>(query: LiveQuery<Data>): Data | undefined {
+export function useRetainedLiveQuery<Data>(query: LiveQuery<Data> | null): Data | undefined {
   const data = useLiveQuery(query);
   const [retainedData, setRetainedData] = useState(data);
   if (data !== undefined && data !== retainedData) setRetainedData(data);

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +20,17 @@ export interface VirtualListProps<Item> {
   onViewableItemsChanged?: LegendListProps<Item>['onViewableItemsChanged'];
 }
 
+/**
+ * Ignores new `children` while `isFrozen`. A list must not update on a hidden screen, where LegendList
+ * can measure every row as 0 high and then mount all of them.
+ */
+const Freeze = memo(
+  function Freeze({ children }: { isFrozen: boolean; children: ReactNode }): ReactNode {
+    return children;
+  },
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
 export function VirtualList<Item>({
   items,
   getKey,
@@ -30,34 +42,37 @@ export function VirtualList<Item>({
   initialIndex = 0,
   ...props
 }: VirtualListProps<Item>): ReactNode {
+  const isFocused = useIsFocused();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.lg;
   // Index 0 would scroll the header out of view.
   const [initialScrollIndex] = useState(initialIndex > 0 ? initialIndex : undefined);
   const columnStyle = [styles.column, { maxWidth }];
 
   return (
-    <LegendList
-      data={items}
-      keyExtractor={getKey}
-      renderItem={({ item }) => <View style={columnStyle}>{renderItem(item)}</View>}
-      // LegendList renders a mounted item again only when the item or extraData changes.
-      extraData={renderItem}
-      estimatedItemSize={estimatedItemHeight}
-      initialScrollIndex={initialScrollIndex}
-      recycleItems
-      maintainVisibleContentPosition={false}
-      ListHeaderComponent={
-        <View style={[columnStyle, styles.header]}>
-          {header}
-          {items.length === 0 && emptyState}
-        </View>
-      }
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode={Platform.select({ native: 'on-drag' })}
-      contentContainerStyle={{ paddingBottom }}
-      style={styles.list}
-      {...props}
-    />
+    <Freeze isFrozen={!isFocused}>
+      <LegendList
+        data={items}
+        keyExtractor={getKey}
+        renderItem={({ item }) => <View style={columnStyle}>{renderItem(item)}</View>}
+        // LegendList renders a mounted item again only when the item or extraData changes.
+        extraData={renderItem}
+        estimatedItemSize={estimatedItemHeight}
+        initialScrollIndex={initialScrollIndex}
+        recycleItems
+        maintainVisibleContentPosition={false}
+        ListHeaderComponent={
+          <View style={[columnStyle, styles.header]}>
+            {header}
+            {items.length === 0 && emptyState}
+          </View>
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        contentContainerStyle={{ paddingBottom }}
+        style={styles.list}
+        {...props}
+      />
+    </Freeze>
   );
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { deleteDocument, listDocuments, writeDocumentBase64 } from '@/data/files/document-files';
 
-// Listing 10,000 photos takes seconds, so a launch searches for unreferenced photos only when a marker
+// Listing every photo is slow in a large library, so a launch searches for unreferenced photos only when a marker
 // file shows that a task was interrupted.
 
 const MARKER_DIRECTORY = 'cleanup-markers';
