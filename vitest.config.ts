@@ -11,7 +11,7 @@ export default defineConfig({
   },
   test: {
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'test/native/**'],
+    exclude: ['**/node_modules/**', 'test/native/**', 'test/output/**'],
     setupFiles: ['test/support/seed-property-tests.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,

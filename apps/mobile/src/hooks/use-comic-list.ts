@@ -1,4 +1,5 @@
 import { useValue } from '@legendapp/state/react';
+import type { Collection } from '@spinetick/core';
 import { useIsFocused } from 'expo-router';
 
 import { type ComicList, type ComicListRequest, queryComicList } from '@/data/library/comic-list';
@@ -14,6 +15,11 @@ export function useComicList(
   // A hidden screen keeps its last list, and reloads once when it is shown again.
   const isFocused = useIsFocused();
   return useRetainedLiveQuery(isFocused ? queryComicList({ ...request, displayCurrency }) : null);
+}
+
+/** A collection's card and its screen share this query, so the screen opens with data. */
+export function useCollectionList({ id, sortKey }: Collection): ComicList | undefined {
+  return useComicList({ filter: { collectionId: id }, sortKey });
 }
 
 /** Returns the comic at `index`. A page stays in memory only while one of its cells is mounted. */

@@ -14,7 +14,7 @@ export interface SearchTerm {
 export const MAX_QUERY_LENGTH = 100;
 
 const MIN_FUZZY_WORD_LENGTH = 4;
-const MAX_CLOSE_NAME_COUNT = 20;
+const MAX_CLOSE_WORD_COUNT = 4;
 const FUSE_OPTIONS = { threshold: 0.3, ignoreLocation: true };
 
 /** Returns the folded text that search terms are matched against. */
@@ -37,18 +37,24 @@ export function parseSearchQuery(query: string): SearchTerm[] {
     }));
 }
 
+/** Returns the folded words of the series, the publisher and the characters. */
+export function listNameWords({ series, publisher, characters }: Appraisal): string[] {
+  const words = [series, publisher, ...characters].flatMap((name) => name.split(/\s+/));
+  return [...new Set(words.map(foldText))];
+}
+
 /**
- * Extends each term with the entries of `foldedNames` that it resembles. A library has far fewer
- * distinct names than comics, which keeps the fuzzy search fast.
+ * Extends each misspelled term with the words of `vocabulary` that it resembles. A library has far fewer
+ * distinct words than comics, which keeps the fuzzy search fast.
  */
-export function addCloseNames(terms: SearchTerm[], foldedNames: string[]): SearchTerm[] {
-  const fuse = new Fuse(foldedNames, FUSE_OPTIONS);
+export function addCloseWords(terms: SearchTerm[], vocabulary: string[]): SearchTerm[] {
+  const fuse = new Fuse(vocabulary, FUSE_OPTIONS);
   return terms.map((term) => {
-    const closeNames = term.substrings
-      .filter((word) => word.length >= MIN_FUZZY_WORD_LENGTH)
-      .filter((word) => !foldedNames.some((name) => name.includes(word)))
-      .flatMap((word) => fuse.search(word, { limit: MAX_CLOSE_NAME_COUNT }))
+    const closeWords = term.substrings
+      .filter((substring) => substring.length >= MIN_FUZZY_WORD_LENGTH)
+      .filter((substring) => !vocabulary.some((word) => word.includes(substring)))
+      .flatMap((substring) => fuse.search(substring, { limit: MAX_CLOSE_WORD_COUNT }))
       .map((result) => result.item);
-    return { ...term, substrings: [...term.substrings, ...closeNames] };
+    return { ...term, substrings: [...term.substrings, ...closeWords] };
   });
 }

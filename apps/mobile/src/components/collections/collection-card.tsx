@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import { formatAverageGrade, formatCount, formatMoney, type Stats } from '@spinetick/core';
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -13,11 +12,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { queryCollectionPreview } from '@/data/collections/collection-preview';
 import type { ComicSummary } from '@/data/library/comic-summaries';
-import { settings$ } from '@/data/stores/settings';
 import { useColors } from '@/hooks/use-colors';
-import { useLiveQuery } from '@/hooks/use-live-query';
+import { useCollectionList } from '@/hooks/use-comic-list';
 
 import type { CollectionProps } from './collection-loader';
 import { presentCollectionMenu } from './collection-menu';
@@ -55,9 +52,9 @@ function describeContents(stats: Stats): string {
 }
 
 export function CollectionCard({ collection }: CollectionProps): ReactNode {
-  const preview = useLiveQuery(queryCollectionPreview(collection.id, useValue(settings$.currency)));
-  const contents = preview ? describeContents(preview.stats) : ' ';
-  const total = preview ? formatMoney(preview.stats.totalMidpoint, preview.stats.currency) : ' ';
+  const list = useCollectionList(collection);
+  const contents = list ? describeContents(list.stats) : ' ';
+  const total = list ? formatMoney(list.stats.totalMidpoint, list.stats.currency) : ' ';
   const presentMenu = (): void => presentCollectionMenu(collection);
 
   return (
@@ -68,7 +65,7 @@ export function CollectionCard({ collection }: CollectionProps): ReactNode {
         onLongPress={presentMenu}
         style={styles.content}
       >
-        <CoverStack comics={preview?.topComics ?? []} />
+        <CoverStack comics={list?.firstPage.slice(0, STACK_POSITIONS.length) ?? []} />
         <Column fill gap="xxs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {collection.name}

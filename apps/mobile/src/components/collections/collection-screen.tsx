@@ -30,7 +30,7 @@ import { updateCollection } from '@/data/collections/collection-repository';
 import { removeFromCollection, saveMemberships } from '@/data/collections/memberships';
 import type { ComicList } from '@/data/library/comic-list';
 import type { ComicSummary } from '@/data/library/comic-summaries';
-import { useComicList } from '@/hooks/use-comic-list';
+import { useCollectionList } from '@/hooks/use-comic-list';
 import { navigateBack } from '@/lib/navigation';
 import { postToast } from '@/lib/toast';
 
@@ -108,10 +108,7 @@ function CollectionSummary({
 }
 
 export function CollectionScreen({ collection }: CollectionProps): ReactNode {
-  const list = useComicList({
-    filter: { collectionId: collection.id },
-    sortKey: collection.sortKey,
-  });
+  const list = useCollectionList(collection);
 
   return (
     <Screen title="Collection">

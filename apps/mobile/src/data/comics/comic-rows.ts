@@ -2,7 +2,6 @@ import {
   buildSearchText,
   type Comic,
   type DoneComic,
-  foldText,
   getCoverYear,
   getIfOriginalRange,
   getIssueKey,
@@ -16,6 +15,7 @@ import {
   isIdentityUncertain,
   isKeyFeature,
   isValueOutdated,
+  listNameWords,
   toMajorUnits,
   toMinorUnits,
   type UnfinishedComic,
@@ -40,7 +40,7 @@ const APPRAISAL_COLUMNS = [
 // prettier-ignore
 const DERIVED_COLUMNS = [
   'isKey', 'isUnconfirmed', 'needsReview', 'originalGain', 'coverYear', 'seriesKey', 'seriesYear',
-  'issueKey', 'issueRank', 'publisherKey', 'characterKeys', 'searchText',
+  'issueKey', 'issueRank', 'publisherKey', 'nameWords', 'searchText',
 ] as const;
 
 /** The columns that hold a field of `Comic`. Its other fields are in `comicDocuments`. */
@@ -83,7 +83,7 @@ function deriveColumns(comic: DoneComic): Record<(typeof DERIVED_COLUMNS)[number
     issueKey: getIssueKey(comic.issueNumber),
     issueRank: getIssueRank(comic.issueNumber),
     publisherKey: getPublisherKey(comic.publisher),
-    characterKeys: comic.characters.map(foldText).join(' '),
+    nameWords: listNameWords(comic).join(' '),
     searchText: buildSearchText(comic),
   };
 }

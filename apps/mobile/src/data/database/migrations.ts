@@ -32,7 +32,7 @@ export const MIGRATIONS: readonly string[] = [
     issueKey TEXT,
     issueRank REAL,
     publisherKey TEXT,
-    characterKeys TEXT,
+    nameWords TEXT,
     searchText TEXT
   ) STRICT;
   CREATE INDEX comicsByCreatedAt ON comics (createdAt);

@@ -1,4 +1,4 @@
-import { addCloseNames, getPublisherKey, parseSearchQuery, type Stats } from '@spinetick/core';
+import { addCloseWords, getPublisherKey, parseSearchQuery, type Stats } from '@spinetick/core';
 
 import type { LiveQuery } from '@/data/database/live-query';
 import { selectNumber, selectValues, type Sql } from '@/data/database/sql';
@@ -6,6 +6,7 @@ import { selectNumber, selectValues, type Sql } from '@/data/database/sql';
 import { buildFilterClause, type ComicFilter, type ComicSelection } from './comic-filter';
 import { selectStats } from './comic-stats';
 import { type ComicSummary, getFilterTopics, PAGE_SIZE, selectSummaries } from './comic-summaries';
+import { selectVocabulary } from './search-vocabulary';
 
 export interface ComicListRequest extends ComicSelection {
   query?: string;
@@ -68,17 +69,6 @@ async function selectPublisherList(
   );
 }
 
-/** Selects the folded names of every series, publisher and character. */
-async function selectFoldedNames(sql: Sql): Promise<string[]> {
-  const nameLists = await selectValues<string | null>(
-    sql,
-    `SELECT group_concat(DISTINCT seriesKey) AS value FROM comics
-     UNION ALL SELECT group_concat(DISTINCT publisherKey) FROM comics
-     UNION ALL SELECT group_concat(DISTINCT characterKeys) FROM comics`,
-  );
-  return [...new Set(nameLists.join().split(/[ ,]/))];
-}
-
 export async function selectComicList(sql: Sql, request: ComicListRequest): Promise<ComicList> {
   const { query = '', includesOtherMatches } = request;
   const searchTerms = parseSearchQuery(query);
@@ -92,7 +82,7 @@ export async function selectComicList(sql: Sql, request: ComicListRequest): Prom
   const exactList = await selectList(sql, request, { searchTerms }, { kind: 'exact' });
   if (exactList.stats.comicCount > 0) return exactList;
 
-  const closeTerms = addCloseNames(searchTerms, await selectFoldedNames(sql));
+  const closeTerms = addCloseWords(searchTerms, await selectVocabulary(sql));
   return selectList(sql, request, { searchTerms: closeTerms }, { kind: 'close' });
 }
 
