@@ -21,6 +21,10 @@ export function createStorage(databasePath?: string) {
   };
 }
 
+export function countPhotos(storage: Storage): number {
+  return [...storage.files.keys()].filter((path) => path.startsWith('photos/')).length;
+}
+
 export type Storage = ReturnType<typeof createStorage>;
 
 function replacePlatformModules(storage: Storage, sharedFiles: string[], isOnline: boolean) {

@@ -9,6 +9,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import type { ComicProps } from '@/components/comic/done-comic-loader';
 import { Button } from '@/components/ui/button';
@@ -22,8 +23,15 @@ import { navigateBack } from '@/lib/navigation';
 
 import { FeaturesField, FormTextField } from './form-fields';
 
+/** Two fields share a line while each gets this width, at the default text size. */
+const MIN_FIELD_WIDTH = 130;
+
 export function EditScreen({ comic }: ComicProps): ReactNode {
   const navigation = useNavigation();
+  const pairedFieldStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_FIELD_WIDTH * useWindowDimensions().fontScale,
+  };
   const {
     control,
     handleSubmit,
@@ -63,8 +71,8 @@ export function EditScreen({ comic }: ComicProps): ReactNode {
       <ScreenBody hasInputs>
         <Section title="Identity">
           <FormTextField control={control} name="series" label="Series" autoCapitalize="words" />
-          <Row gap="md" align="flex-start">
-            <Column fill>
+          <Row wrap gap="md" align="flex-start">
+            <Column style={pairedFieldStyle}>
               <FormTextField
                 control={control}
                 name="issueNumber"
@@ -72,7 +80,7 @@ export function EditScreen({ comic }: ComicProps): ReactNode {
                 keyboardType="numbers-and-punctuation"
               />
             </Column>
-            <Column fill>
+            <Column style={pairedFieldStyle}>
               <FormTextField
                 control={control}
                 name="coverDate"
@@ -111,8 +119,8 @@ export function EditScreen({ comic }: ComicProps): ReactNode {
             inputMode="decimal"
             hint={`0.5 to 10. ${hasTypedValue(comic) ? 'The value you entered stays.' : 'The value follows it, unless you type your own.'}`}
           />
-          <Row gap="md" align="flex-start">
-            <Column fill>
+          <Row wrap gap="md" align="flex-start">
+            <Column style={pairedFieldStyle}>
               <FormTextField
                 control={control}
                 name="valueLow"
@@ -120,7 +128,7 @@ export function EditScreen({ comic }: ComicProps): ReactNode {
                 inputMode="decimal"
               />
             </Column>
-            <Column fill>
+            <Column style={pairedFieldStyle}>
               <FormTextField
                 control={control}
                 name="valueHigh"

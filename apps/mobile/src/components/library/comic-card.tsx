@@ -5,7 +5,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { ComicName } from '@/components/comic/comic-name';
 import { CoverImage } from '@/components/comic/cover-image';
-import { ScanActionButton } from '@/components/scan/scan-action-button';
+import { ScanActionButton } from '@/components/scan/scan-action';
 import { ScanStateOverlay } from '@/components/scan/scan-state-overlay';
 import { SCAN_STATE_WORDING } from '@/components/scan/scan-wording';
 import { Icon } from '@/components/ui/icon';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { ComicName } from '@/components/comic/comic-name';
 import { CoverImage } from '@/components/comic/cover-image';
-import { ScanActionButton } from '@/components/scan/scan-action-button';
+import { ScanActionButton } from '@/components/scan/scan-action';
 import { SCAN_STATE_WORDING } from '@/components/scan/scan-wording';
 import { Column, Row } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';

@@ -1,7 +1,7 @@
 import type { UnfinishedComic } from '@spinetick/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { confirmDeleteComics } from '@/components/comic/confirm-delete-comics';
 import { CoverImage } from '@/components/comic/cover-image';
@@ -15,7 +15,7 @@ import { useScanState } from '@/hooks/use-scan-state';
 import { announceText } from '@/lib/announce';
 import { navigateBack, navigateToTab } from '@/lib/navigation';
 
-import { getScanAction } from './scan-action-button';
+import { getScanAction } from './scan-action';
 import { ScanStateOverlay } from './scan-state-overlay';
 import { SCAN_STATE_WORDING } from './scan-wording';
 
@@ -30,6 +30,9 @@ export function AnalyzingScreen({ comic }: { comic: UnfinishedComic }): ReactNod
   const state = useScanState(comic.status);
   const { title, message } = SCAN_STATE_WORDING[state];
   const scanAction = state === 'queued' ? null : getScanAction(comic.id, state);
+
+  const { width, height } = useWindowDimensions();
+  const photoWidth = Math.min(width * 0.56, height * 0.24);
 
   useEffect(() => prioritizeScan(comic.id), [comic.id]);
   useEffect(() => announceText(title), [title]);
@@ -46,7 +49,7 @@ export function AnalyzingScreen({ comic }: { comic: UnfinishedComic }): ReactNod
       <ScreenBody>
         <EmptyState
           illustration={
-            <View style={styles.photo}>
+            <View style={{ width: photoWidth }}>
               <CoverImage photoPath={comic.photoPath} size="full" label="Your photo">
                 <ScanStateOverlay state={state} />
               </CoverImage>
@@ -60,8 +63,3 @@ export function AnalyzingScreen({ comic }: { comic: UnfinishedComic }): ReactNod
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Yoga applies an aspect ratio before maxWidth, so a wrapper limits the width.
-  photo: { width: '56%', maxWidth: 280 },
-});

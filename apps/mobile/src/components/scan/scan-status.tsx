@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { Column } from '@/components/ui/flex';
 import { Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
 import { unsavedScanCount$ } from '@/data/scans/scan-intake';
 import { useScansLeft, useScanState } from '@/hooks/use-scan-state';
 import { useStats } from '@/hooks/use-stats';
@@ -38,7 +39,7 @@ export function ScanStatus({ collectionId }: { collectionId: string | undefined 
   if (scansLeft !== Infinity) notes.push(formatFreeScansLeft(scansLeft));
 
   return (
-    <Column gap="xxs">
+    <Column gap="xxs" style={{ paddingHorizontal: SPACE.lg }}>
       <Text variant="detailStrong" align="center">
         {collectionId ? (
           <LotTally collectionId={collectionId} />

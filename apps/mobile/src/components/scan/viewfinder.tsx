@@ -27,6 +27,9 @@ interface ViewfinderProps {
 /** The guide frame leaves room for the crop's margin, because iOS crops a photo to the preview. */
 const FRAME_FRACTION = 0.88;
 
+/** A wider preview would hide the top and bottom of a 3:4 sensor, and cost resolution. */
+const MAX_ASPECT_RATIO = 3 / 4;
+
 function getGuideFrame(viewfinder: Size): Rect {
   const frameSize = fitSize(
     { width: COVER_ASPECT_RATIO, height: 1 },
@@ -46,7 +49,11 @@ function isRotatedFromPreview(photo: Size): boolean {
 
 export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
-  const [size, measureSize] = useMeasuredSize();
+  const [bounds, measureBounds] = useMeasuredSize();
+  const size = bounds && {
+    width: Math.min(bounds.width, bounds.height * MAX_ASPECT_RATIO),
+    height: bounds.height,
+  };
   const isFocused = useIsFocused();
 
   useImperativeHandle(ref, () => ({
@@ -59,22 +66,25 @@ export function Viewfinder({ ref, isTorchOn, onReady, onError }: ViewfinderProps
   }));
 
   return (
-    <View onLayout={measureSize} style={styles.viewfinder}>
-      {isFocused && (
-        <CameraView
-          ref={cameraRef}
-          facing="back"
-          enableTorch={isTorchOn}
-          onCameraReady={onReady}
-          onMountError={onError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {size && <FrameMask frame={getGuideFrame(size)} />}
+    <View onLayout={measureBounds} style={styles.container}>
+      <View style={[styles.viewfinder, size]}>
+        {isFocused && (
+          <CameraView
+            ref={cameraRef}
+            facing="back"
+            enableTorch={isTorchOn}
+            onCameraReady={onReady}
+            onMountError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {size && <FrameMask frame={getGuideFrame(size)} />}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: { flex: 1, overflow: 'hidden' },
+  container: { flex: 1, alignItems: 'center' },
+  viewfinder: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
 });

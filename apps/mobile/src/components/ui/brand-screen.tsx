@@ -29,12 +29,12 @@ export function BrandScreen({
   bannerControl,
   children,
 }: BrandScreenProps): ReactNode {
-  const windowHeight = useWindowDimensions().height;
+  const { height, fontScale } = useWindowDimensions();
   return (
     <Screen title={title} isEdgeToEdge>
       <StatusBar style="dark" />
       <BrandBanner
-        height={clamp(windowHeight - contentHeight, MIN_HEIGHT.bar, MAX_BANNER_HEIGHT)}
+        height={clamp(height - contentHeight * fontScale, MIN_HEIGHT.bar, MAX_BANNER_HEIGHT)}
       />
       {bannerControl}
       <ScreenBody maxWidth={MAX_SHEET_WIDTH} contentContainerStyle={styles.body}>

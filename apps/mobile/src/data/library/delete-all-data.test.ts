@@ -1,5 +1,5 @@
 import { buildAnalysis, buildComic, buildMessage } from '@test-support/library-builder';
-import { flushPromises, JPEG_BASE64, launchApp } from '@test-support/test-device';
+import { countPhotos, flushPromises, JPEG_BASE64, launchApp } from '@test-support/test-device';
 import { expect, test } from 'vitest';
 
 async function launchWithComic() {
@@ -33,7 +33,7 @@ test('a result that arrives after Delete all leaves nothing', async () => {
   await app.deleteAllData();
   await app.settleRequest(0, buildAnalysis({ details: { rotation: 90 } }));
   expect(app.selectColumn('SELECT id FROM comics')).toEqual([]);
-  expect(app.storage.files.size).toBe(0);
+  expect(countPhotos(app.storage)).toBe(0);
 });
 
 test('photos that were still being stored go too', async () => {

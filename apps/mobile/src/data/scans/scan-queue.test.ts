@@ -1,15 +1,11 @@
 import { buildAnalysis, buildExport } from '@test-support/library-builder';
-import { flushPromises, JPEG_BASE64, launchApp } from '@test-support/test-device';
+import { countPhotos, flushPromises, JPEG_BASE64, launchApp } from '@test-support/test-device';
 import { describe, expect, test, vi } from 'vitest';
 
 const ANALYSIS = buildAnalysis();
 
 function listStatuses(app) {
   return app.selectColumn('SELECT status FROM comics ORDER BY rowid');
-}
-
-function countPhotos(storage) {
-  return [...storage.files.keys()].filter((path) => path.startsWith('photos/')).length;
 }
 
 async function advanceTime(durationMs) {

@@ -4,7 +4,13 @@ import {
   buildMessage,
   buildPendingComic,
 } from '@test-support/library-builder';
-import { createInputFile, flushPromises, JPEG_BASE64, launchApp } from '@test-support/test-device';
+import {
+  countPhotos,
+  createInputFile,
+  flushPromises,
+  JPEG_BASE64,
+  launchApp,
+} from '@test-support/test-device';
 import fc from 'fast-check';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -43,7 +49,7 @@ async function launchWithOldLibrary() {
 
 async function expectLibrary(app, expectedFile) {
   expect(normalizeExport(await app.exportFile())).toEqual(normalizeExport(expectedFile));
-  expect(app.storage.files.size).toBe(Object.keys(expectedFile.photos).length);
+  expect(countPhotos(app.storage)).toBe(Object.keys(expectedFile.photos).length);
   expect(app.selectColumn('SELECT count(*) FROM stagedRows')).toEqual([0]);
 }
 
