@@ -73,7 +73,7 @@ function OneColumnResult({ comic }: ComicProps): ReactNode {
   return (
     <>
       <Row wrap gap="md" align="flex-start">
-        <ComicPhoto comic={comic} style={styles.identityPhoto} />
+        <ComicPhoto comic={comic} style={styles.photo} />
         <Column gap="sm" style={[styles.besidePhoto, { flexBasis }]}>
           <IdentityHeading comic={comic} variant="figure" />
           {areTagsBesidePhoto && <IdentityTags comic={comic} />}
@@ -84,7 +84,7 @@ function OneColumnResult({ comic }: ComicProps): ReactNode {
       <Section title="Condition">
         {hasDefects && (
           <Row wrap gap="md" align="flex-start">
-            <ComicPhoto comic={comic} hasPins style={styles.conditionPhoto} />
+            <ComicPhoto comic={comic} hasPins style={styles.photo} />
             <View style={[styles.besidePhoto, { flexBasis }]}>
               <DefectList comic={comic} />
             </View>
@@ -132,8 +132,8 @@ export function ResultScreen({ comic }: ComicProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  identityPhoto: { width: '40%', maxWidth: 220 },
-  conditionPhoto: { width: '36%', maxWidth: 220 },
+  photo: { width: '36%', maxWidth: 220 },
+
   besidePhoto: { flexGrow: 1, flexShrink: 1 },
   photoColumn: { width: '38%' },
 });

@@ -20,6 +20,11 @@ export interface VirtualListProps<Item> {
   onViewableItemsChanged?: LegendListProps<Item>['onViewableItemsChanged'];
 }
 
+// On the web, LegendList would pass these props on to a DOM element.
+const KEYBOARD_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
+
 /**
  * Ignores new `children` while `isFrozen`. A list must not update on a hidden screen, where LegendList
  * can measure every row as 0 high and then mount all of them.
@@ -66,8 +71,7 @@ export function VirtualList<Item>({
             {items.length === 0 && emptyState}
           </View>
         }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.select({ native: 'on-drag' })}
+        {...KEYBOARD_PROPS}
         contentContainerStyle={{ paddingBottom }}
         style={styles.list}
         {...props}
