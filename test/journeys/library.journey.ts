@@ -113,6 +113,13 @@ test.describe('the scroll position', () => {
     return card;
   }
 
+  test('returns to the top for a new sort order', async ({ app }) => {
+    await scrollAndGetVisibleCard(app);
+    await app.press('Sort');
+    await app.getControl('radio', 'Issue').click();
+    await expect(app.getButton(/#1,/)).toBeInViewport();
+  });
+
   test('survives opening a comic', async ({ app }) => {
     const card = await scrollAndGetVisibleCard(app);
     await card.click();

@@ -52,6 +52,16 @@ test('each screen sets the page title', async ({ app, page }) => {
   await expect(page).toHaveTitle('Library · Spinetick');
 });
 
+test('a tap outside a sheet closes it', async ({ app, page }) => {
+  await app.launch();
+  await app.press('Settings');
+  await app.press('Theme');
+  await app.getControl('radio', 'Dark').hover();
+  await page.mouse.click(200, 100);
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('the chosen theme is kept', async ({ app, page }) => {
   await app.launch();
   await app.press('Settings');

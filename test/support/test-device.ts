@@ -185,6 +185,7 @@ export async function launchApp({
     ...dataLayer,
     storage,
     requests,
+    sharedFiles,
     importFile,
     seedLibrary: (content: LibraryContent) => importFile(buildExport(content)),
     runQuery: (query) => dataLayer.readDatabase(query.load),

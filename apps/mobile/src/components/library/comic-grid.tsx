@@ -26,7 +26,7 @@ interface CellProps {
 }
 
 type ComicGridProps = CellProps &
-  Pick<VirtualListProps<GridRow>, 'header' | 'emptyState' | 'maxWidth'>;
+  Pick<VirtualListProps<GridRow>, 'header' | 'emptyState' | 'maxWidth' | 'ref'>;
 
 const SKELETON_ROW_COUNT = 3;
 const ESTIMATED_CARD_HEIGHT = 240;

@@ -1,6 +1,7 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
 import type { SortKey } from '@spinetick/core';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 
 import { RejectedScansNotice } from '@/components/scan/rejected-scans-notice';
 import { ScanProgress } from '@/components/scan/scan-progress';
@@ -29,6 +30,7 @@ import { SearchOutcomeNote } from './search-outcome-note';
 import { SelectionBar } from './selection-bar';
 
 function LibraryBrowser(): ReactNode {
+  const gridRef = useRef<LegendListRef>(null);
   const [filter, setFilter] = useState<ComicFilter>({});
   const [sortKey, setSortKey] = useState<SortKey>('dateAdded');
   const [isSelecting, setIsSelecting] = useState(false);
@@ -38,6 +40,21 @@ function LibraryBrowser(): ReactNode {
   const isSearchInBar = useNavigationKind() !== 'bar' && !isSelecting;
   const { list } = search;
   const isNarrowed = isFilterActive(filter) || search.query.trim() !== '';
+
+  function scrollToTop(): void {
+    void gridRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
+  function changeSortKey(newSortKey: SortKey): void {
+    scrollToTop();
+    setSortKey(newSortKey);
+  }
+
+  function changeQuery(query: string): void {
+    // An input that scrolls with the grid is near the top already.
+    if (isSearchInBar) scrollToTop();
+    search.setQuery(query);
+  }
 
   function clearFilters(): void {
     setFilter({});
@@ -64,7 +81,7 @@ function LibraryBrowser(): ReactNode {
     );
   }
 
-  const searchInput = <SearchInput query={search.query} onChange={search.setQuery} />;
+  const searchInput = <SearchInput query={search.query} onChange={changeQuery} />;
 
   return (
     <>
@@ -74,11 +91,12 @@ function LibraryBrowser(): ReactNode {
         <LibraryBar
           searchInput={isSearchInBar && searchInput}
           sortKey={sortKey}
-          onSort={setSortKey}
+          onSort={changeSortKey}
           onStartSelecting={() => setIsSelecting(true)}
         />
       )}
       <ComicGrid
+        ref={gridRef}
         list={list}
         columnCount={columnCount}
         renderComic={renderComic}

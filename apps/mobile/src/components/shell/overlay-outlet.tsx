@@ -33,17 +33,15 @@ export function OverlayOutlet(): ReactNode {
       onRequestClose={dismissOverlay}
     >
       <GestureHandlerRootView>
-        <View
-          aria-hidden
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={dismissOverlay}
-          style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
-        />
-        <View style={styles.content}>
-          <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top }]}>
-            <Fragment key={overlay.id}>{overlay.element}</Fragment>
-          </KeyboardAvoidingView>
-        </View>
+        <KeyboardAvoidingView behavior="padding" style={[styles.content, { paddingTop: top }]}>
+          <View
+            aria-hidden
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={dismissOverlay}
+            style={[StyleSheet.absoluteFill, { backgroundColor: scrim }]}
+          />
+          <Fragment key={overlay.id}>{overlay.element}</Fragment>
+        </KeyboardAvoidingView>
         <ToastOutlet />
       </GestureHandlerRootView>
     </Modal>
@@ -51,5 +49,5 @@ export function OverlayOutlet(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
 });

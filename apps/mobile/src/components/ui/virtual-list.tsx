@@ -1,6 +1,6 @@
-import { LegendList, type LegendListProps } from '@legendapp/list/react-native';
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from 'expo-router';
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +15,7 @@ export interface VirtualListProps<Item> {
   header?: ReactNode;
   emptyState?: ReactElement;
   maxWidth?: number;
+  ref?: Ref<LegendListRef>;
   /** The item to show first. Changes after mounting are ignored. */
   initialIndex?: number;
   onViewableItemsChanged?: LegendListProps<Item>['onViewableItemsChanged'];
