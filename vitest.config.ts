@@ -13,6 +13,7 @@ export default defineConfig({
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'test/native/**', 'test/output/**'],
     setupFiles: ['test/support/seed-property-tests.ts'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 
 import { BUILD_DIRECTORIES, resolveProjectPath } from './paths';
 
@@ -30,6 +31,8 @@ export function exportBuild(buildName: BuildName, platform: 'web' | 'all'): void
     '--platform',
     platform,
     '--no-bytecode',
+    // By default, Metro uses one worker on a machine with two cores.
+    `--max-workers=${availableParallelism()}`,
     '--output-dir',
     outputDirectory,
   ]);
