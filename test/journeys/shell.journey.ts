@@ -126,14 +126,17 @@ test.describe(() => {
   test('a render error gets a screen with a working Retry', async ({ app, page }) => {
     await app.launchWithLibrary({ comics: [buildComic()] });
     await expect(app.getStats()).toBeVisible();
-    const toFixed = await page.evaluateHandle(() => Number.prototype.toFixed);
-    await page.evaluate(() => Reflect.set(Number.prototype, 'toFixed', undefined));
-    await page.setViewportSize({ width: 834, height: 1112 });
+    // The stats header formats its count with this method.
+    const originalMethod = await page.evaluateHandle(() => Number.prototype.toLocaleString);
+    await page.evaluate(() => Reflect.set(Number.prototype, 'toLocaleString', undefined));
+    await app.getControl('checkbox', 'Golden').click();
     await expect(app.getHeading('Something went wrong')).toBeVisible();
 
-    await toFixed.evaluate((original) => Reflect.set(Number.prototype, 'toFixed', original));
+    await originalMethod.evaluate((method) =>
+      Reflect.set(Number.prototype, 'toLocaleString', method),
+    );
     await app.press('Retry');
 
-    await expect(app.getText('Harbor Patrol')).toBeVisible();
+    await app.expectComicNames(['Harbor Patrol #12']);
   });
 });
